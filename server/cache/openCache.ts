@@ -1,0 +1,3 @@
+import type {Runtime} from '../runtime';
+
+export const openCache = (_runtime: Runtime) => ({close: () => {}});

@@ -1,0 +1,2 @@
+export type PageFetcher = (url: URL) => Promise<string | null>;
+export const createPageFetcher = (): PageFetcher => async () => null;

@@ -1,0 +1,2 @@
+export type StoreVerifiers = object;
+export const createStoreVerifiers = (): StoreVerifiers => ({});

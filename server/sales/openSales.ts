@@ -1,0 +1,6 @@
+import type {Runtime} from '../runtime';
+
+export const openSales = (_runtime: Runtime) => ({
+  refresh: async () => {},
+  close: () => {},
+});

@@ -1,0 +1,4 @@
+export const buildRoads = async (
+  _osmFiles: string[],
+  _stateDir: string,
+): Promise<void> => {};

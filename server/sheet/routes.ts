@@ -1,0 +1,4 @@
+import type {Api} from '../http/createApi';
+import type {Services} from '../services';
+
+export const sheetRoutes = (_app: Api, _services: Services): void => {};

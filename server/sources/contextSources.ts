@@ -1,0 +1,3 @@
+import type {SourceUrls} from './baseUrls';
+
+export const createContextSources = (_urls: SourceUrls) => ({});

@@ -1,0 +1,3 @@
+import type {SourceUrls} from './baseUrls';
+
+export const createCoreSources = (_urls: SourceUrls) => ({});
