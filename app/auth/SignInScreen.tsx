@@ -1,0 +1,5 @@
+import Screen from '../common/Screen';
+
+const SignInScreen = () => <Screen title="SignIn">{null}</Screen>;
+
+export default SignInScreen;

@@ -1,0 +1,9 @@
+import Screen from '../../common/Screen';
+
+const MapScreen = () => (
+  <Screen title="Map" tab="Map">
+    {null}
+  </Screen>
+);
+
+export default MapScreen;

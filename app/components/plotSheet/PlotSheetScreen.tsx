@@ -1,0 +1,5 @@
+import Screen from '../../common/Screen';
+
+const PlotSheetScreen = () => <Screen title="PlotSheet">{null}</Screen>;
+
+export default PlotSheetScreen;

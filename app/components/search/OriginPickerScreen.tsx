@@ -1,0 +1,5 @@
+import Screen from '../../common/Screen';
+
+const OriginPickerScreen = () => <Screen title="OriginPicker">{null}</Screen>;
+
+export default OriginPickerScreen;

@@ -1,0 +1,9 @@
+import Screen from '../../common/Screen';
+
+const SettingsScreen = () => (
+  <Screen title="Settings" tab="Settings">
+    {null}
+  </Screen>
+);
+
+export default SettingsScreen;

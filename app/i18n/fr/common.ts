@@ -1,0 +1,40 @@
+import type en from '../en/common';
+
+export default {
+  tabs: {
+    Map: 'Carte',
+    Search: 'Recherche',
+    Saved: 'Favoris',
+    Settings: 'Réglages',
+  },
+  back: 'Retour',
+  close: 'Fermer',
+  cancel: 'Annuler',
+  clear: 'Effacer',
+  retry: 'Réessayer',
+  loading: 'Chargement…',
+  pro: 'Pro',
+  locked: 'Réservé à Pro',
+  energyClass: 'Classe énergie {{rating}}',
+  ghgClass: 'Classe climat {{rating}}',
+  linkFailed: 'Impossible d’ouvrir ce lien.',
+  failure: {
+    offline: 'Vous êtes hors ligne. Reconnectez-vous, puis réessayez.',
+    unreachable:
+      'Lopin est injoignable. Vérifiez votre connexion, puis réessayez.',
+    rateLimited: 'Trop de demandes. Patientez une minute, puis réessayez.',
+    sourceUnavailable:
+      'Une source publique ne répond pas. Réessayez dans un instant.',
+    stillLoading: 'Ce secteur se charge encore. Réessayez dans un instant.',
+    unexpected: 'Une erreur est survenue. Réessayez.',
+  },
+  places: {
+    none: 'Aucun résultat. Vérifiez l’orthographe ou ajoutez la commune.',
+    refNotOnPlan:
+      'Cette référence ne figure pas au plan actuel. La parcelle a pu être divisée ou renumérotée.',
+    registryUnavailable:
+      'Le cadastre ne répond pas : impossible de chercher une référence pour le moment.',
+    geocoderUnavailable:
+      'Le service d’adresses ne répond pas. Les communes et les références restent disponibles.',
+  },
+} satisfies typeof en;

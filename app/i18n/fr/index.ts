@@ -1,0 +1,11 @@
+export {default as account} from './account';
+export {default as common} from './common';
+export {default as legal} from './legal';
+export {default as listing} from './listing';
+export {default as map} from './map';
+export {default as onboarding} from './onboarding';
+export {default as paywall} from './paywall';
+export {default as saved} from './saved';
+export {default as search} from './search';
+export {default as settings} from './settings';
+export {default as sheet} from './sheet';

@@ -1,0 +1,3 @@
+import type en from '../en/listing';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/onboarding';
+
+export default {} satisfies typeof en;

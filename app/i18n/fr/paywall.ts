@@ -1,0 +1,3 @@
+import type en from '../en/paywall';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/saved';
+
+export default {} satisfies typeof en;

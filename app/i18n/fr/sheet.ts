@@ -1,0 +1,3 @@
+import type en from '../en/sheet';
+
+export default {} satisfies typeof en;
