@@ -1,0 +1,3 @@
+const AccountsPanel = () => null;
+
+export default AccountsPanel;

@@ -1,0 +1,3 @@
+const ListingsPanel = () => null;
+
+export default ListingsPanel;

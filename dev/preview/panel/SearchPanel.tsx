@@ -1,0 +1,3 @@
+const SearchPanel = () => null;
+
+export default SearchPanel;

@@ -1,0 +1,3 @@
+import type {Providers} from './startSources';
+
+export const contextProviders = (_dataDir: string): Providers => ({});

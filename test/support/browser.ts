@@ -1,0 +1,165 @@
+import assert from 'node:assert/strict';
+import {after, afterEach, before} from 'node:test';
+import {toPosition, type Point} from '@lopin/domain/geo';
+import {toWorld} from '@lopin/domain/mercator';
+import type {Browser, Page} from 'playwright-core';
+import {launchChromium} from '../../dev/launchChromium';
+import type {PhoneEvent, PhoneState} from '../../dev/preview/remote';
+import {serveBuiltPreview} from '../../dev/servePreview';
+import {eventually, startTestStack, type TestStack} from './stack';
+
+type PhoneOptions = Partial<PhoneState> & {
+  language?: 'en' | 'fr';
+  width?: number;
+  height?: number;
+  /** Starts on onboarding rather than on the map. */
+  isFreshInstall?: boolean;
+  /** A `lopin://` link that launches the app. */
+  launchedBy?: string;
+};
+
+const drive = (page: Page, stack: TestStack) => {
+  const map = () => page.locator('.map[data-viewport]:visible');
+  const viewport = async () =>
+    JSON.parse((await map().getAttribute('data-viewport'))!);
+  const send = (event: PhoneEvent) =>
+    page.evaluate(
+      message => new BroadcastChannel('lopin-preview').postMessage(message),
+      event,
+    );
+  const role =
+    (name: Parameters<Page['getByRole']>[0]) => (label: string | RegExp) =>
+      page.getByRole(name, {name: label, exact: true});
+
+  return {
+    page,
+    map,
+    viewport,
+    send,
+    button: role('button'),
+    tab: role('tab'),
+    radio: role('radio'),
+    field: role('textbox'),
+    /** Screens under the top one stay in the page, hidden. */
+    text: (text: string | RegExp) =>
+      page.getByText(text).filter({visible: true}),
+    openLink: (url: string) =>
+      send({type: 'incoming', incoming: {kind: 'link', url}}),
+    /** The addresses that the app asked the phone to open; none is really opened. */
+    openedUrls: () => page.evaluate<string[]>('window.openedUrls'),
+    tapMap: async (point: Point) => {
+      const [x, y] = toWorld(toPosition(point));
+      const position = await eventually(async () => {
+        const {bounds, zoom} = await viewport();
+        const [left, top] = toWorld([bounds.west, bounds.north]);
+        const [right, bottom] = toWorld([bounds.east, bounds.south]);
+        assert.ok(
+          zoom > 10 && x > left && x < right && y > top && y < bottom,
+          'the map does not show this point',
+        );
+        return {
+          x: (x - left) * 256 * 2 ** zoom,
+          y: (y - top) * 256 * 2 ** zoom,
+        };
+      }, 20_000);
+      await map().click({position});
+    },
+    /** Moves the server's clock and the phone's together. */
+    skipMinutes: async (minutes: number) => {
+      stack.clock.advance(minutes * 60_000);
+      await send({type: 'clock', clockLeadMs: stack.clock.leadMs()});
+    },
+  };
+};
+
+export type Phone = ReturnType<typeof drive>;
+
+/** The built preview in Chromium, over a real server. */
+export const startPreview = async (
+  stackOptions?: Parameters<typeof startTestStack>[0],
+) => {
+  const stack = await startTestStack(stackOptions);
+  const site = await serveBuiltPreview(
+    stack.url,
+    process.env.LOPIN_PREVIEW_DIR,
+  );
+  const browser: Browser = await launchChromium();
+  const pageErrors: Error[] = [];
+
+  const openPhone = async ({
+    language = 'en',
+    width = 390,
+    height = 800,
+    isFreshInstall,
+    launchedBy,
+    ...phoneState
+  }: PhoneOptions = {}) => {
+    const record = {analytics: false, decidedAt: stack.clock.now()};
+    const consent = {
+      name: `${stack.tour ? 'sample' : 'folder'}/plain/lopin/consent/`,
+      value: JSON.stringify({version: 0, value: {record}}),
+    };
+    const context = await browser.newContext({
+      viewport: {width, height},
+      locale: language === 'fr' ? 'fr-FR' : 'en-GB',
+      timezoneId: 'Europe/Paris',
+      permissions: ['clipboard-read', 'clipboard-write'],
+      storageState: {
+        cookies: [],
+        origins: [
+          {
+            origin: new URL(site.url).origin,
+            localStorage: isFreshInstall ? [] : [consent],
+          },
+        ],
+      },
+    });
+    await context.addInitScript(`
+      sessionStorage['preview/phone'] ??= '${JSON.stringify(phoneState)}';
+      window.openedUrls = [];
+      window.open = url => window.openedUrls.push(url);
+    `);
+    const page = await context.newPage();
+    page.on('pageerror', error => pageErrors.push(error));
+    await page.goto(
+      site.url + (launchedBy ? `?open=${encodeURIComponent(launchedBy)}` : ''),
+    );
+    await page
+      .locator('[role=button], [role=tab]')
+      .first()
+      .waitFor({state: 'attached'});
+    return drive(page, stack);
+  };
+
+  return {
+    stack,
+    url: site.url,
+    openPhone,
+    /** Closes every phone, and fails if one of them threw. */
+    reset: async () => {
+      await Promise.all(browser.contexts().map(context => context.close()));
+      stack.faults.clear();
+      assert.deepEqual(pageErrors.splice(0), []);
+    },
+    close: async () => {
+      await browser.close();
+      await site.close();
+      await stack.close();
+    },
+  };
+};
+
+export type Preview = Awaited<ReturnType<typeof startPreview>>;
+
+/** One preview for the enclosing suite. Its fields are set once the suite starts. */
+export const previewForSuite = (
+  ...options: Parameters<typeof startPreview>
+) => {
+  const preview = {} as Preview;
+  before(async () => {
+    Object.assign(preview, await startPreview(...options));
+  });
+  afterEach(() => preview.reset());
+  after(() => preview.close());
+  return preview;
+};
