@@ -1,14 +1,31 @@
+import {usageEventSchema} from '@lopin/domain/usage';
+import {z} from 'zod';
 import type {Api} from '../http/createApi';
 import type {Services} from '../services';
+import {authRoutes} from './authRoutes';
+import {meRoutes} from './meRoutes';
+import {savedRoutes} from './savedRoutes';
 
-export const accountRoutes = (_app: Api, _services: Services): void => {};
+export {identifyViewers} from './viewers';
 
-declare module 'fastify' {
-  interface FastifyRequest {
-    viewer: {userId: string | null; isPro: boolean};
-  }
-}
+export const accountRoutes = (app: Api, services: Services): void => {
+  authRoutes(app, services);
+  meRoutes(app, services);
+  savedRoutes(app, services);
 
-export const identifyViewers = (app: Api, _services: Services): void => {
-  app.decorateRequest('viewer', {getter: () => ({userId: null, isPro: false})});
+  app.post(
+    '/events',
+    {
+      config: {token: 'ignored'},
+      schema: {
+        summary: 'Adds one to the day’s total for a named event',
+        body: usageEventSchema,
+        response: {204: z.null()},
+      },
+    },
+    ({body}, reply) => {
+      services.accounts.countUsage(body.name);
+      reply.code(204).send(null);
+    },
+  );
 };
