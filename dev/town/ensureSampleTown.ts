@@ -1,3 +1,8 @@
-import {SCRATCH_DIR} from '../scratch';
+import {ensureGenerated} from './ensureGenerated';
 
-export const ensureSampleTown = async (): Promise<string> => SCRATCH_DIR;
+/** The folder of today's sample town. The generator is loaded only if it must run. */
+export const ensureSampleTown = () =>
+  ensureGenerated('sample', async (dir, today) => {
+    const {writeSampleTown} = await import('./sample/writeSampleTown');
+    await writeSampleTown(dir, today);
+  });
