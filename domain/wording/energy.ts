@@ -1,0 +1,87 @@
+import {RATINGS, type EnergyCert, type EnergyData} from '../energy';
+import {FORMATS} from '../format';
+import type {Language} from '../language';
+import {certificateUrl} from '../links';
+import {ENERGY_COLORS, GHG_COLORS} from '../palette';
+import {joined, present} from './parts';
+import {ENERGY_TEXT} from './text/energy';
+
+/** The day when electricity's primary energy factor fell to 1.7. */
+const ELECTRICITY_REFORM = '2027-01-01';
+
+const SCALES = [
+  {scale: 'energy', field: 'energyClass', swatches: ENERGY_COLORS},
+  {scale: 'ghg', field: 'ghgClass', swatches: GHG_COLORS},
+] as const;
+
+const figuresOf = (certificate: EnergyCert, language: Language) => {
+  const text = ENERGY_TEXT[language];
+  const figure = (value: number | null, unit: string) =>
+    value === null ? undefined : FORMATS[language].quantity(value, unit);
+  return {
+    energy: figure(certificate.consumptionKwhM2Year, text.consumptionUnit),
+    ghg: figure(certificate.emissionsKgCo2M2Year, text.emissionsUnit),
+  };
+};
+
+export const wordCertificate = (
+  certificate: EnergyCert,
+  language: Language,
+) => {
+  const text = ENERGY_TEXT[language];
+  const {area, euros, shortDate} = FORMATS[language];
+  const {id, dwellingType, livingAreaM2, heatingEnergy, yearlyCostEur} =
+    certificate;
+  const figures = figuresOf(certificate, language);
+  return {
+    title: joined(
+      dwellingType ? text.dwellings[dwellingType] : text.home,
+      !!livingAreaM2 && area(livingAreaM2),
+    ),
+    lines: present(
+      joined(figures.energy, figures.ghg),
+      joined(
+        heatingEnergy && text.heating[heatingEnergy],
+        !!yearlyCostEur && text.yearlyCost(euros(yearlyCostEur)),
+      ),
+      text.validity(
+        shortDate(certificate.issuedAt),
+        shortDate(certificate.expiresAt),
+      ),
+      certificate.address,
+      certificate.linkMethod === 'nearest' && text.approximate,
+    ),
+    link: {label: text.certificate(id), url: certificateUrl(id)},
+  };
+};
+
+const mayRateBetter = ({heatingEnergy, issuedAt, energyClass}: EnergyCert) =>
+  heatingEnergy === 'electricity' &&
+  issuedAt < ELECTRICITY_REFORM &&
+  energyClass !== 'A';
+
+/** All but the certificates themselves, which are worded one by one as they are shown. */
+export const wordEnergy = ({items}: EnergyData, language: Language) => {
+  const text = ENERGY_TEXT[language];
+  const only = items.length === 1 ? items[0] : undefined;
+  return {
+    intro: only
+      ? undefined
+      : text.spread(FORMATS[language].number(items.length)),
+    ladders: SCALES.map(({scale, field, swatches}) => ({
+      title: text.scales[scale],
+      isSpread: !only,
+      steps: RATINGS.map(rating => ({
+        rating,
+        swatch: swatches[rating],
+        count: items.filter(item => item[field] === rating).length,
+      })),
+    })),
+    notes: present(
+      items.some(mayRateBetter) && text.electricNote,
+      items.some(({energyClass}) => energyClass >= 'E') && text.poorClassNote,
+    ),
+  };
+};
+
+export type Ladder = ReturnType<typeof wordEnergy>['ladders'][number];

@@ -1,0 +1,75 @@
+import {FORMATS} from '../format';
+import type {Language} from '../language';
+import type {NeighbourhoodPrices, Sale, SalesData} from '../sale';
+import {joined, present} from './parts';
+import {SALES_TEXT} from './text/sales';
+
+const whatWasSold = ({units, propertyType}: Sale, language: Language) => {
+  const text = SALES_TEXT[language];
+  return units.reduce((total, {count}) => total + count, 0) > 1
+    ? units.map(({type, count}) => text.units[type](count)).join(', ')
+    : text.properties[propertyType];
+};
+
+export const wordSale = (sale: Sale, language: Language) => {
+  const text = SALES_TEXT[language];
+  const format = FORMATS[language];
+  return {
+    title: whatWasSold(sale, language),
+    value: sale.price ? format.euros(sale.price) : text.noPrice,
+    lines: present(
+      joined(
+        format.date(sale.date),
+        sale.nature !== 'sale' && text.natures[sale.nature],
+      ),
+      joined(
+        !!sale.builtAreaM2 && format.area(sale.builtAreaM2),
+        !!sale.rooms && text.rooms(sale.rooms),
+        !!sale.pricePerM2 && format.eurosPerM2(sale.pricePerM2),
+      ),
+      joined(
+        !!sale.landAreaM2 && text.land(format.area(sale.landAreaM2)),
+        !!sale.landPricePerM2 && format.eurosPerM2(sale.landPricePerM2),
+      ),
+      sale.plotCount > 1 && text.severalPlots(sale.plotCount),
+    ),
+  };
+};
+
+const wordPrices = (prices: NeighbourhoodPrices, language: Language) => {
+  const text = SALES_TEXT[language].nearby;
+  const format = FORMATS[language];
+  return {
+    title: text.titles[prices.propertyType],
+    median: {label: text.median, value: format.eurosPerM2(prices.median)},
+    lines: [
+      text.middleHalf(
+        format.euros(prices.lowerQuartile),
+        format.eurosPerM2(prices.upperQuartile),
+      ),
+      text.basis(
+        format.number(prices.count),
+        format.distance(prices.radiusM),
+        format.month(prices.period.from),
+        format.month(prices.period.to),
+      ),
+    ],
+  };
+};
+
+/** All but the sales themselves, which are worded one by one as they are shown. */
+export const wordSales = (data: SalesData, language: Language) => {
+  const text = SALES_TEXT[language];
+  const {date} = FORMATS[language];
+  return {
+    notes: present(
+      data.period && text.period(date(data.period.from), date(data.period.to)),
+      data.isProvisional && data.items.length > 0 && text.provisional,
+    ),
+    nearby: data.neighbourhood.length > 0 && {
+      heading: text.nearby.heading,
+      caveat: text.nearby.caveat,
+      prices: data.neighbourhood.map(prices => wordPrices(prices, language)),
+    },
+  };
+};

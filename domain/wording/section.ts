@@ -1,0 +1,22 @@
+import {FORMATS} from '../format';
+import type {Language} from '../language';
+import type {Section, Source} from '../sheet';
+import {SECTION_TEXT} from './text/sections';
+
+export const wordSource = (source: Source, language: Language) => {
+  const text = SECTION_TEXT[language];
+  return {
+    link: {label: text.source(source.name), url: source.url},
+    date:
+      source.date &&
+      text.dated[source.dateKind](FORMATS[language].date(source.date)),
+  };
+};
+
+/** For a source that answered with nothing; undefined for any other section. */
+export const wordAbsence = ({status, reason}: Section, language: Language) => {
+  const text = SECTION_TEXT[language];
+  return status === 'empty' || status === 'notCovered'
+    ? {message: text.noData, reason: reason && text.reasons[reason]}
+    : undefined;
+};

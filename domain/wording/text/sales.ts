@@ -1,0 +1,90 @@
+import {countedEn, countedFr} from './plurals';
+
+const en = {
+  properties: {
+    house: 'House',
+    flat: 'Flat',
+    outbuilding: 'Outbuilding',
+    business: 'Business unit',
+    land: 'Land',
+    mixed: 'Several properties',
+    unknown: 'Unspecified property',
+  },
+  units: {
+    house: countedEn('house'),
+    flat: countedEn('flat'),
+    outbuilding: countedEn('outbuilding'),
+    business: countedEn('business unit'),
+  },
+  natures: {
+    offPlan: 'Off-plan sale',
+    buildingLand: 'Sold as building land',
+    auction: 'Auction',
+    exchange: 'Exchange',
+    expropriation: 'Expropriation',
+    other: 'Other transfer',
+  },
+  noPrice: 'Price not published',
+  rooms: countedEn('room'),
+  land: (area: string) => `${area} of land`,
+  severalPlots: (count: number) => `This sale covers ${count} plots.`,
+  period: (from: string, to: string) =>
+    `The source covers sales from ${from} to ${to}.`,
+  provisional:
+    'Provisional list: a sale may include more than is shown, so no price per m² is given.',
+  nearby: {
+    heading: 'Prices nearby',
+    titles: {house: 'Houses', flat: 'Flats'},
+    median: 'Median',
+    middleHalf: (low: string, high: string) =>
+      `The middle half sold for ${low} to ${high}.`,
+    basis: (count: string, radius: string, from: string, to: string) =>
+      `${count} sales within ${radius}, ${from} to ${to}.`,
+    caveat: 'Past prices around the plot, not a valuation of it.',
+  },
+};
+
+const fr: typeof en = {
+  properties: {
+    house: 'Maison',
+    flat: 'Appartement',
+    outbuilding: 'Dépendance',
+    business: 'Local d’activité',
+    land: 'Terrain',
+    mixed: 'Plusieurs biens',
+    unknown: 'Bien non précisé',
+  },
+  units: {
+    house: countedFr('maison'),
+    flat: countedFr('appartement'),
+    outbuilding: countedFr('dépendance'),
+    business: countedFr('local d’activité', 'locaux d’activité'),
+  },
+  natures: {
+    offPlan: 'Vente sur plan',
+    buildingLand: 'Vente de terrain à bâtir',
+    auction: 'Adjudication',
+    exchange: 'Échange',
+    expropriation: 'Expropriation',
+    other: 'Autre mutation',
+  },
+  noPrice: 'Prix non publié',
+  rooms: countedFr('pièce'),
+  land: area => `${area} de terrain`,
+  severalPlots: count => `Cette vente porte sur ${count} parcelles.`,
+  period: (from, to) => `La source couvre les ventes du ${from} au ${to}.`,
+  provisional:
+    'Liste provisoire : une vente peut comprendre d’autres biens, d’où l’absence de prix au m².',
+  nearby: {
+    heading: 'Prix aux alentours',
+    titles: {house: 'Maisons', flat: 'Appartements'},
+    median: 'Médiane',
+    middleHalf: (low, high) =>
+      `La moitié des ventes se situe entre ${low} et ${high}.`,
+    basis: (count, radius, from, to) =>
+      `${count} ventes dans un rayon de ${radius}, entre ${from} et ${to}.`,
+    caveat: 'Des prix constatés autour de la parcelle, pas une estimation.',
+  },
+};
+
+export const SALES_TEXT = {en, fr};
