@@ -12,7 +12,12 @@ type Props<Value> = {
 };
 
 /** One choice among a few, side by side. */
-const Segments = <Value,>({label, options, value, onChange}: Props<Value>) => (
+const Segments = <const Value,>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>) => (
   <View role="radiogroup" aria-label={label} style={styles.track}>
     {options.map(option => {
       const isSelected = option.value === value;

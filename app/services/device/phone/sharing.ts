@@ -1,0 +1,26 @@
+import type Clipboard from '@react-native-clipboard/clipboard';
+import type BlobUtil from 'react-native-blob-util';
+import type Share from 'react-native-share';
+import type {Sharing} from '../Device';
+
+export const createSharing = (
+  share: typeof Share,
+  files: typeof BlobUtil.fs,
+  clipboard: typeof Clipboard,
+): Sharing => ({
+  shareFile: async ({name, mimeType, bytes}) => {
+    // Android's file provider serves the cache folder only.
+    const path = `${files.dirs.CacheDir}/${name.replace(/[^\w.-]/g, '_')}`;
+    // "ascii" is this library's name for an array of bytes.
+    await files.writeFile(path, Array.from(bytes), 'ascii');
+    await share.open({
+      url: `file://${path}`,
+      type: mimeType,
+      failOnCancel: false,
+    });
+  },
+  shareText: async message => {
+    await share.open({message, failOnCancel: false});
+  },
+  copyText: async text => clipboard.setString(text),
+});
