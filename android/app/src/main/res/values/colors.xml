@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#C8482B</color>
+</resources>
