@@ -1,5 +1,3 @@
-import {pipeline, type Readable} from 'node:stream';
-import {createGunzip} from 'node:zlib';
 import type {SourceName} from './baseUrls';
 import {SourceError} from './SourceError';
 
@@ -7,34 +5,24 @@ import {SourceError} from './SourceError';
 export type Batch<Item> = {items: Item[]; skipped: number};
 export type Batches<Item> = AsyncIterable<Batch<Item>>;
 
-// A handful of bad rows is bad data; this many and no good one is a new format.
+// A bad row or two is bad data; more, and no good one, is a new format.
 const MAX_SKIPPED_WITHOUT_A_GOOD_ROW = 2;
-const UNZIPPED_CHUNK_BYTES = 256 * 1024;
 
-/** `read` answers null for a bad row. */
-const toBatch = <Row, Item>(
-  rows: Row[],
-  read: (row: Row) => Item | null,
-): Batch<Item> => {
-  const items = rows.map(read).filter(item => item !== null);
-  return {items, skipped: rows.length - items.length};
-};
-
-/** Reads rows as they come. Nothing but bad rows is a failure, not an empty answer. */
+/** `read` answers null for a bad row. Nothing but bad rows is a failure, not an empty answer. */
 export async function* toBatches<Row, Item>(
   source: SourceName,
   chunks: AsyncIterable<Row[]> | Iterable<Row[]>,
   read: (row: Row) => Item | null,
 ): Batches<Item> {
-  let [kept, skipped] = [0, 0];
+  let [seen, kept] = [0, 0];
   for await (const rows of chunks) {
-    const batch = toBatch(rows, read);
-    kept += batch.items.length;
-    skipped += batch.skipped;
-    yield batch;
+    const items = rows.map(read).filter(item => item !== null);
+    seen += rows.length;
+    kept += items.length;
+    yield {items, skipped: rows.length - items.length};
   }
-  if (kept === 0 && skipped > MAX_SKIPPED_WITHOUT_A_GOOD_ROW) {
-    throw new SourceError(source, `none of ${skipped} rows could be read`);
+  if (kept === 0 && seen > MAX_SKIPPED_WITHOUT_A_GOOD_ROW) {
+    throw new SourceError(source, `none of ${seen} rows could be read`);
   }
 }
 
@@ -50,6 +38,9 @@ export const collect = async <Item>(
   return {items: parts.flat(), skipped};
 };
 
-/** A failure of either stream reaches whoever reads the result. */
-export const gunzipped = (body: Readable): Readable =>
-  pipeline(body, createGunzip({chunkSize: UNZIPPED_CHUNK_BYTES}), () => {});
+/** The same rules, for rows that are already at hand. */
+export const readAll = <Row, Item>(
+  source: SourceName,
+  rows: Row[],
+  read: (row: Row) => Item | null,
+): Promise<Batch<Item>> => collect(toBatches(source, [rows], read));

@@ -3,7 +3,7 @@ import {gunzip} from 'node:zlib';
 import {communeCodeSchema} from '@lopin/domain/commune';
 import type {Outline} from '@lopin/domain/geo';
 import {z} from 'zod';
-import {collect, toBatches, type Batch} from './batches';
+import {readAll, type Batch} from './batches';
 import {createHttpClient, type CallOptions} from './httpClient';
 import {readOutline} from './readOutline';
 import {SourceError} from './SourceError';
@@ -54,8 +54,10 @@ export const createBoundaries = (baseUrl: string) => {
         const year = now.getUTCFullYear() - age;
         const features = await featuresOf(year, options);
         if (features) {
-          const batches = toBatches('boundaries', [features], readBoundary);
-          return {year, ...(await collect(batches))};
+          return {
+            year,
+            ...(await readAll('boundaries', features, readBoundary)),
+          };
         }
       }
       throw new SourceError('boundaries', 'no file for recent years');

@@ -3,8 +3,9 @@ import {CADASTRAL_REF} from '@lopin/domain/cadastralRef';
 import {departmentOf} from '@lopin/domain/commune';
 import type {Outline} from '@lopin/domain/geo';
 import {daySchema} from '@lopin/domain/wire';
-import {gunzipped, toBatches, type Batches} from './batches';
+import {toBatches, type Batches} from './batches';
 import {createHttpClient, type CallOptions} from './httpClient';
+import {gunzipped, readLines} from './readLines';
 import {readOutline} from './readOutline';
 import {SourceError} from './SourceError';
 
@@ -20,7 +21,7 @@ type Feature = {properties?: Record<string, unknown>; geometry?: unknown};
 const POOL_SYMBOL = '65';
 // The edition is the same for all of France, so any file's redirect tells it.
 const EDITION_WITNESS = '75101';
-const MAX_LINE_LENGTH = 32 * 1024 * 1024;
+const FILE_END = ']}';
 
 const parseFeature = (line: string): Feature | null => {
   try {
@@ -36,26 +37,20 @@ async function* readFeatures(
   isWanted: (feature: Feature) => boolean,
 ): AsyncIterable<(Feature | null)[]> {
   const parse = (lines: string[]) =>
-    lines
-      .filter(line => line.trim())
-      .map(parseFeature)
-      .filter(feature => !feature || isWanted(feature));
+    lines.map(parseFeature).filter(feature => !feature || isWanted(feature));
   let header: string | undefined;
-  // The last two lines wait for the next chunk: one is unfinished, and the other may end the file.
-  let rest = '';
-  for await (const text of gunzipped(body).setEncoding('utf8')) {
-    const lines = (rest + text).split('\n');
-    header ??= lines.length > 1 ? lines.shift() : undefined;
-    rest = lines.splice(-2).join('\n');
-    if (rest.length > MAX_LINE_LENGTH) {
-      throw new SourceError('cadastre', 'a line has no end');
-    }
+  // The latest line waits for the next chunk, since it may hold the file's end.
+  let latest: string[] = [];
+  for await (const chunk of readLines(gunzipped(body))) {
+    const lines = [...latest, ...chunk];
+    header ??= lines.shift();
+    latest = lines.splice(-1);
     yield parse(lines);
   }
-  if (!header?.trimEnd().endsWith('[') || !rest.trimEnd().endsWith(']}')) {
+  if (!header?.endsWith('[') || !latest[0]?.endsWith(FILE_END)) {
     throw new SourceError('cadastre', 'the file is not one feature a line');
   }
-  yield parse(rest.trimEnd().slice(0, -2).split('\n'));
+  yield parse([latest[0].slice(0, -FILE_END.length)].filter(Boolean));
 }
 
 const readShape = (feature: Feature | null) => readOutline(feature?.geometry);

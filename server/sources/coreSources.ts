@@ -5,6 +5,8 @@ import {createCadastre} from './cadastre';
 import {createCertificates} from './certificates';
 import {createGeocoder} from './geocoder';
 import {LIMIT_SHARES} from './providerQueue';
+import {createSalesApi} from './salesApi';
+import {createSalesFiles} from './salesFiles';
 
 export const createCoreSources = (
   urls: SourceUrls,
@@ -14,6 +16,8 @@ export const createCoreSources = (
   cadastre: createCadastre(urls.cadastre),
   addresses: createAddresses(urls.addresses),
   geocoder: createGeocoder(urls.geocoder),
+  salesFiles: createSalesFiles(urls.salesFiles),
+  salesApi: createSalesApi(urls.salesApi),
   certificates: createCertificates(urls.certificates, limitShare),
 });
 

@@ -1,7 +1,7 @@
 import {toPoint, type Point} from '@lopin/domain/geo';
 import {z} from 'zod';
 import {normaliseAddressId} from './addressId';
-import {collect, toBatches} from './batches';
+import {readAll} from './batches';
 import {createHttpClient, type CallOptions} from './httpClient';
 
 const precisionSchema = z.enum([
@@ -108,12 +108,10 @@ export const createGeocoder = (baseUrl: string) => {
           lon: query.near?.lon.toFixed(2),
         },
       });
-      const {items} = await collect(
-        toBatches(
-          'geocoder',
-          [features],
-          feature => featureSchema.safeParse(feature).data ?? null,
-        ),
+      const {items} = await readAll(
+        'geocoder',
+        features,
+        feature => featureSchema.safeParse(feature).data ?? null,
       );
       return items;
     },

@@ -2,8 +2,7 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {constants, gunzipSync} from 'node:zlib';
 import {foldText} from '@lopin/domain/text';
-import {parse} from 'csv-parse/sync';
-import {namesIn} from './dataFiles';
+import {csvRows, namesIn} from './dataFiles';
 
 export type AddressRow = Record<
   | 'id'
@@ -37,11 +36,10 @@ export const wordsOf = (text: string): string[] =>
     .filter(word => !SMALL_WORDS.test(word));
 
 const rowsIn = (gzip: Buffer) =>
-  parse<AddressRow>(gunzipSync(gzip, {finishFlush: constants.Z_SYNC_FLUSH}), {
-    delimiter: ';',
-    columns: true,
-    skip_records_with_error: true,
-  });
+  csvRows<AddressRow>(
+    String(gunzipSync(gzip, {finishFlush: constants.Z_SYNC_FLUSH})),
+    ';',
+  ).filter(({lat}) => lat);
 
 const readTown = (file: string): Town[] => {
   const [first] = rowsIn(readFileSync(file).subarray(0, HEAD_BYTES));

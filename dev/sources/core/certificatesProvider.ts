@@ -23,14 +23,12 @@ const DAYS_BEHIND = 4;
 
 const readTable = async (file: string): Promise<Table> => {
   const table: Table = new Map();
-  for await (const json of linesOf(file)) {
+  for (const json of await linesOf(file)) {
     const code = /"code_insee_ban":\s*"(\w+)"/.exec(json)?.[1] ?? '';
     const [, lat, lon] = /"_geopoint":\s*"([^,]+),([^"]+)"/.exec(json) ?? [];
     const lines = table.get(code) ?? [];
     table.set(code, lines);
-    if (json) {
-      lines.push({json, point: {lat: Number(lat), lon: Number(lon)}});
-    }
+    lines.push({json, point: {lat: Number(lat), lon: Number(lon)}});
   }
   return table;
 };

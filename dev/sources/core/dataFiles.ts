@@ -1,13 +1,24 @@
 import {createReadStream, existsSync, readdirSync} from 'node:fs';
-import {createInterface} from 'node:readline';
 import type {FastifyReply, FastifyRequest} from 'fastify';
-import {gunzipped} from '../../../server/sources/batches';
+import Papa from 'papaparse';
+import {gunzipped, readLines} from '../../../server/sources/readLines';
 
 export const namesIn = (folder: string): string[] =>
   existsSync(folder) ? readdirSync(folder).sort() : [];
 
-export const linesOf = (gzipFile: string): AsyncIterable<string> =>
-  createInterface({input: gunzipped(createReadStream(gzipFile))});
+export const linesOf = async (
+  gzipFile: string,
+  isWanted: (line: string) => boolean = () => true,
+): Promise<string[]> => {
+  const wanted: string[] = [];
+  for await (const lines of readLines(gunzipped(createReadStream(gzipFile)))) {
+    wanted.push(...lines.filter(isWanted));
+  }
+  return wanted;
+};
+
+export const csvRows = <Row>(text: string, delimiter: string): Row[] =>
+  Papa.parse<Row>(text, {delimiter, header: true, skipEmptyLines: true}).data;
 
 export const originOf = ({protocol, host}: FastifyRequest) =>
   `${protocol}://${host}`;

@@ -1,7 +1,7 @@
 import {createReadStream, existsSync, readFileSync} from 'node:fs';
 import {basename, join} from 'node:path';
 import {toDay} from '@lopin/domain/wire';
-import {gunzipped} from '../../../server/sources/batches';
+import {gunzipped} from '../../../server/sources/readLines';
 import type {Provider} from '../startSources';
 import {sendStoredFile} from './dataFiles';
 

@@ -1,8 +1,7 @@
 import {statSync} from 'node:fs';
 import {basename, join} from 'node:path';
-import {parse} from 'csv-parse/sync';
 import type {Provider} from '../startSources';
-import {linesOf, namesIn, originOf, sendStoredFile} from './dataFiles';
+import {csvRows, linesOf, namesIn, originOf, sendStoredFile} from './dataFiles';
 
 type Row = Record<string, string>;
 
@@ -44,16 +43,13 @@ export const salesFilesProvider =
   };
 
 const rowsOfSection = async (file: string, section: string): Promise<Row[]> => {
-  const lines: string[] = [];
-  for await (const line of linesOf(file)) {
-    if (lines.length === 0 || line.includes(section)) {
-      lines.push(line);
-    }
-  }
-  return parse<Row>(lines.join('\n'), {
-    columns: true,
-    relax_column_count: true,
-  }).filter(row => row.id_parcelle?.startsWith(section));
+  const lines = await linesOf(
+    file,
+    line => line.includes(section) || line.startsWith('id_mutation'),
+  );
+  return csvRows<Row>(lines.join('\n'), ',').filter(row =>
+    row.id_parcelle?.startsWith(section),
+  );
 };
 
 const withJsonTypes = (row: Row) =>
