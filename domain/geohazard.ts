@@ -64,3 +64,14 @@ export const geohazardReportSchema = z.object({
   failed: z.array(z.enum(GEOHAZARD_LINES)),
 });
 export type GeohazardReport = z.infer<typeof geohazardReportSchema>;
+
+export type FloodFrequency = NonNullable<GeohazardReport['floodFrequency']>;
+export type Cavity = NonNullable<GeohazardReport['cavities']>[number];
+export type SevesoSite = NonNullable<GeohazardReport['sevesoSites']>[number];
+export type PollutedSite = NonNullable<
+  GeohazardReport['pollutedSites']
+>[number];
+export type PreventionPlan = NonNullable<
+  GeohazardReport['preventionPlans']
+>[number];
+export type Disaster = NonNullable<GeohazardReport['disasters']>[number];

@@ -39,7 +39,12 @@ export const planningDataSchema = z.object({
 });
 export type PlanningData = z.infer<typeof planningDataSchema>;
 
-const ruleKindSchema = z.enum(['prescription', 'easement', 'notice']);
+export const PLANNING_RULE_KINDS = [
+  'prescription',
+  'easement',
+  'notice',
+] as const;
+const ruleKindSchema = z.enum(PLANNING_RULE_KINDS);
 export type PlanningRuleKind = z.infer<typeof ruleKindSchema>;
 
 export const planningRuleSchema = z.object({

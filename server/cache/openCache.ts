@@ -1,7 +1,10 @@
+import {setMaxListeners} from 'node:events';
 import {join} from 'node:path';
 import type {Runtime} from '../runtime';
+import {shareInFlight} from '../sources/shareInFlight';
 import {openEntries} from './openEntries';
-import {shareCalls, type Call} from './shareCalls';
+
+type Call<Value> = (signal: AbortSignal) => Promise<Value>;
 
 export type Cached<Value> = {value: Value; fetchedAt: Date};
 
@@ -35,10 +38,12 @@ export const openCache = ({
     maxAgeMs: number,
     {encode, decode}: Codec<Value>,
   ): Shelf<Value> => {
-    const share = shareCalls<Cached<Value>>();
+    const share = shareInFlight<Cached<Value>>();
     return async (ownKey, load, signal) => {
       const key = `${name}/${ownKey}`;
       const loadAndStore: Call<Cached<Value>> = async wanted => {
+        // One answer can take dozens of calls, which all listen.
+        setMaxListeners(0, wanted);
         const value = await load(wanted);
         const fetchedAt = clock.now();
         entries.write(key, {bytes: encode(value), storedAt: +fetchedAt});
