@@ -1,0 +1,169 @@
+import {polygonsOf} from '@lopin/domain/geo';
+import Flatbush from 'flatbush';
+import {innerPoint} from '../../geometry/outline';
+import {footprintM2} from '../../geometry/overlap';
+import {decodeOutline} from '../../geometry/twkb';
+import type {RegistryPlot} from '../../sources/cadastre';
+import {SourceError} from '../../sources/SourceError';
+import {plotIdOf, refOfPlotId} from '../ids';
+import type {PlotFinder} from '../linking';
+import {PARTS} from '../parts';
+import {refreshSearchIndex} from '../searchIndex';
+import {joinAddresses} from './addresses';
+import type {Job} from './job';
+import {holderOf, measureBuildings} from './structures';
+import {toShape, type Shape} from './tables';
+import {joinZones} from './zones';
+
+const EDITION_TTL_MS = 10 * 60_000;
+
+let latest: {edition: string; askedAt: number} | undefined;
+
+const latestEdition = async (job: Job): Promise<string> => {
+  const now = job.now().getTime();
+  if (!latest || now - latest.askedAt > EDITION_TTL_MS) {
+    const edition = await job.sources.cadastre.latestEdition(job.callOptions);
+    latest = {edition, askedAt: now};
+  }
+  return latest.edition;
+};
+
+const toPlotRow = (plot: RegistryPlot) => {
+  const {lat, lon, clearanceM} = innerPoint(plot.outline);
+  const {outline, bounds} = toShape(plot.outline);
+  return {
+    id: plotIdOf(plot.cadastralRef),
+    lat,
+    lon,
+    clearance_dm: Math.round(clearanceM * 10),
+    area:
+      plot.registeredAreaM2 ??
+      Math.max(1, Math.round(footprintM2([plot.outline]))),
+    area_is_measured: Number(plot.registeredAreaM2 === null),
+    building_count: null as number | null,
+    built_area: null as number | null,
+    pool_count: 0,
+    outline,
+    bounds,
+  };
+};
+type PlotRow = ReturnType<typeof toPlotRow>;
+
+const indexPlots = (plots: PlotRow[]): PlotFinder<PlotRow> => {
+  if (plots.length === 0) {
+    return {byId: () => undefined, meeting: () => []};
+  }
+  const byId = new Map(plots.map(plot => [plot.id, plot]));
+  const tree = new Flatbush(plots.length);
+  for (const {bounds} of plots) {
+    tree.add(bounds.west, bounds.south, bounds.east, bounds.north);
+  }
+  tree.finish();
+  return {
+    byId: id => byId.get(id),
+    meeting: ({west, south, east, north}) =>
+      tree.search(west, south, east, north).map(index => plots[index]!),
+  };
+};
+
+/** By reference. A plot cut by the edge of a sheet can come as one feature for each part. */
+const mergeParts = (features: PlotRow[]): PlotRow[] => {
+  const plots: PlotRow[] = [];
+  for (const part of features.sort((one, other) => one.id - other.id)) {
+    const last = plots.at(-1);
+    if (last?.id !== part.id) {
+      plots.push(part);
+    } else if (!last.outline.equals(part.outline)) {
+      plots[plots.length - 1] = toPlotRow({
+        cadastralRef: refOfPlotId(part.id),
+        registeredAreaM2: last.area_is_measured ? null : last.area,
+        outline: {
+          type: 'MultiPolygon',
+          coordinates: [last, part].flatMap(({outline}) =>
+            polygonsOf(decodeOutline(outline)),
+          ),
+        },
+      });
+    }
+  }
+  return plots;
+};
+
+const countBuildings = async (
+  job: Job,
+  plots: PlotRow[],
+  finder: PlotFinder<PlotRow>,
+  buildings: Shape[],
+) => {
+  const held = new Map(plots.map(plot => [plot, [] as Shape[]]));
+  await job.each(buildings, building => {
+    const holder = holderOf(building, finder);
+    if (holder) {
+      held.get(holder)?.push(building);
+    }
+  });
+  await job.each(held, ([plot, shapes]) => {
+    const {count, builtM2} = measureBuildings(shapes);
+    plot.building_count = count;
+    plot.built_area = Math.round(builtM2);
+  });
+};
+
+export const loadPlots = async (job: Job, isForced: boolean) => {
+  const {communeCode: code, callOptions, tables} = job;
+  const {cadastre} = job.sources;
+  const edition = await latestEdition(job);
+  const stored = job.atlas.storedPart(code, 'plots');
+  const heldEdition = stored?.rowCount ? stored.editionDate : null;
+  if (!isForced && heldEdition && heldEdition >= edition) {
+    job.markChecked('plots');
+    return;
+  }
+
+  const [features, buildings, pools] = await Promise.all([
+    job.download(cadastre.plots(code, edition, callOptions), toPlotRow),
+    job.download(cadastre.buildings(code, edition, callOptions), toShape),
+    job.download(cadastre.pools(code, edition, callOptions), toShape),
+  ]);
+  // An edition is announced before all its files are uploaded.
+  if (heldEdition && features.length === 0) {
+    throw new SourceError('cadastre', 'the new edition lacks a file');
+  }
+
+  const plots = mergeParts(features);
+  const finder = indexPlots(plots);
+  if (buildings.length > 0) {
+    await countBuildings(job, plots, finder, buildings);
+  }
+  await job.each(pools, pool => {
+    const holder = holderOf(pool, finder);
+    if (holder) {
+      holder.pool_count += 1;
+    }
+  });
+  const structures = [...buildings, ...pools].map(
+    ({outline, bounds}, index) => ({
+      id: job.firstId + index,
+      is_pool: Number(index >= buildings.length),
+      outline,
+      bounds,
+    }),
+  );
+
+  await job.commit(PARTS, async () => {
+    const writeAddresses = await joinAddresses(
+      job,
+      tables.read('addresses'),
+      finder,
+    );
+    const writeZones = await joinZones(job, tables.read('zones'), finder);
+    return () => {
+      tables.replaceShapes('plots', plots);
+      tables.replaceShapes('structures', structures);
+      writeAddresses();
+      writeZones();
+      job.markLoaded('plots', {editionDate: edition, rowCount: plots.length});
+      refreshSearchIndex(job.db, code);
+    };
+  });
+};

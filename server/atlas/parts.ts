@@ -1,0 +1,48 @@
+/** What a municipality loads in, each part whole or not at all. `plots` includes buildings and pools. */
+export const PARTS = ['plots', 'addresses', 'certificates', 'zoning'] as const;
+export type Part = (typeof PARTS)[number];
+
+/** The boundaries load like a part, of all France at once. */
+export type Loadable = Part | 'boundaries';
+export const FRANCE = 'FR';
+
+/** A part is joined to the one that it names, which loads first. */
+export const PREREQUISITES: Partial<Record<Loadable, Part>> = {
+  addresses: 'plots',
+  certificates: 'addresses',
+  zoning: 'plots',
+};
+
+export type StoredPart = {
+  /** Null where the source gives no date of its own. */
+  editionDate: string | null;
+  /** In ms. Rises each time that the part is replaced. */
+  loadedAt: number;
+  /** When the source was last found to hold the same, in ms. */
+  checkedAt: number;
+  rowCount: number;
+};
+
+const DAY_MS = 86_400_000;
+const DAYS_BETWEEN_CHECKS: Record<Loadable, number> = {
+  boundaries: 90,
+  // Only a new edition is downloaded, so checking costs one small request.
+  plots: 1,
+  addresses: 30,
+  certificates: 7,
+  zoning: 30,
+};
+
+export const isStale = (
+  part: Loadable,
+  {checkedAt}: Pick<StoredPart, 'checkedAt'>,
+  now: Date,
+) => now.getTime() - checkedAt >= DAYS_BETWEEN_CHECKS[part] * DAY_MS;
+
+/** `tap`: someone waits for one plot. `area`: a search or the map's tiles. */
+export const PRIORITIES = ['tap', 'area', 'background'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+/** Stale data is `ready`: it is served while it refreshes. */
+export type PartState =
+  {status: 'missing' | 'loading' | 'failed'} | ({status: 'ready'} & StoredPart);
