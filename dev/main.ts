@@ -53,6 +53,7 @@ await runCommand(async () => {
     host: flags.host,
     port: Number(flags.port),
   });
+  stack.services.sales.keepFresh();
   console.log(`API: ${stack.url}`);
 
   if (!flags['api-only']) {

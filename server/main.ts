@@ -12,7 +12,7 @@ import {
 
 await runCommand(async () => {
   const env = readEnvironment(serverSettingsSchema);
-  const {app} = await buildServer({
+  const {app, services} = await buildServer({
     ...readEnvironment(dataSettingsSchema),
     clock: systemClock,
     tokenSecret: env.LOPIN_TOKEN_SECRET,
@@ -25,4 +25,5 @@ await runCommand(async () => {
   });
   closeOnSignal(() => app.close());
   await app.listen({host: env.LOPIN_HOST, port: env.LOPIN_PORT});
+  services.sales.keepFresh();
 });
