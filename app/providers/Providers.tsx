@@ -3,6 +3,7 @@ import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import SignInGate from '../auth/SignInGate';
 import {openStore} from '../redux/openStore';
 import type {AppStore} from '../redux/store';
 import type {Device} from '../services/device/Device';
@@ -29,7 +30,7 @@ const Providers = ({device, children}: Props) => {
             <SafeAreaProvider initialMetrics={device.screenMetrics}>
               <Translations>
                 <BackgroundWork />
-                {children}
+                <SignInGate>{children}</SignInGate>
                 <Toasts />
               </Translations>
             </SafeAreaProvider>
