@@ -16,6 +16,26 @@ export const MAX_TILE_ZOOM = 21;
 export const TILE_POINTS = 256;
 export const TILE_PIXELS = 512;
 
+/** Names joined by commas, in any order. */
+export const atlasLayersSchema = z
+  .string()
+  .transform(text => text.split(','))
+  .pipe(z.array(z.enum(ATLAS_LAYERS)))
+  .transform(names => ATLAS_LAYERS.filter(layer => names.includes(layer)));
+
+const wholeNumber = (min: number, max: number) =>
+  queryNumber(min, max).pipe(z.int());
+
+export const tileSchemaFrom = (minZoom: number) =>
+  z
+    .object({
+      z: wholeNumber(minZoom, MAX_TILE_ZOOM),
+      x: wholeNumber(0, 2 ** MAX_TILE_ZOOM),
+      y: wholeNumber(0, 2 ** MAX_TILE_ZOOM),
+    })
+    .refine(tile => tile.x < 2 ** tile.z, {path: ['x'], error: 'Off the map'})
+    .refine(tile => tile.y < 2 ** tile.z, {path: ['y'], error: 'Off the map'});
+
 export const boundsQuerySchema = z.object({
   west: queryNumber(-180, 180),
   south: queryNumber(-90, 90),
