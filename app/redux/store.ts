@@ -5,6 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {AxiosInstance} from 'axios';
+import type {Session} from '../auth/session';
 import {api} from '../services/api/api';
 import type {Device} from '../services/device/Device';
 import {accountSlice} from './accountSlice';
@@ -25,7 +26,11 @@ const reducer = combineSlices(
 );
 
 export type RootState = ReturnType<typeof reducer>;
-export type ThunkServices = {device: Device; http: AxiosInstance};
+export type ThunkServices = {
+  device: Device;
+  http: AxiosInstance;
+  session: Session;
+};
 
 export const createStore = (
   services: ThunkServices,

@@ -1,9 +1,104 @@
+import type {SavedPlot, SavedSearch} from '@lopin/domain/saved';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
 import Screen from '../../common/Screen';
+import {useFailureText} from '../../i18n/useFailureText';
+import {useFormat} from '../../i18n/useLanguage';
+import {useIsOnline} from '../../redux/hooks';
+import type {RecentPlot} from '../../redux/recentSlice';
+import {space} from '../../styles/tokens';
+import Banner from '../../ui/Banner';
+import Segments from '../../ui/Segments';
+import SkeletonCards from '../../ui/SkeletonCards';
+import Text from '../../ui/Text';
+import EmptyList, {LISTS, type ListName} from './EmptyList';
+import PlotRow from './PlotRow';
+import SavedPlotRow from './SavedPlotRow';
+import SavedSearchRow from './SavedSearchRow';
+import {useSavedLists} from './useSavedLists';
 
-const SavedScreen = () => (
-  <Screen title="Saved" tab="Saved">
-    {null}
-  </Screen>
-);
+type Item = SavedPlot | SavedSearch | RecentPlot;
+
+const keyOf = (item: Item) => ('id' in item ? item.id : item.plot.cadastralRef);
+
+const SavedScreen = () => {
+  const {t} = useTranslation(['saved', 'common']);
+  const format = useFormat();
+  const failureText = useFailureText();
+  const isOnline = useIsOnline();
+  const lists = useSavedLists();
+  const [shown, setShown] = useState<ListName>('plots');
+  const isSynced = shown !== 'recent';
+
+  const renderItem = ({item}: {item: Item}) => {
+    if ('plotRef' in item) {
+      return <SavedPlotRow item={item} />;
+    }
+    if ('name' in item) {
+      return <SavedSearchRow item={item} />;
+    }
+    return (
+      <PlotRow
+        cadastralRef={item.plot.cadastralRef}
+        plot={item.plot}
+        when={t('recent.viewedOn', {date: format.shortDate(item.viewedAt)})}
+      />
+    );
+  };
+
+  return (
+    <Screen title={t('common:tabs.Saved')} tab="Saved">
+      <View style={styles.top}>
+        <Segments
+          label={t('lists')}
+          options={LISTS.map(value => ({value, label: t(`${value}.tab`)}))}
+          value={shown}
+          onChange={setShown}
+        />
+        {isSynced && !isOnline && (
+          <Banner icon="cloud-off-outline" message={t('offline')} />
+        )}
+        {isSynced && isOnline && lists.error && (
+          <Banner
+            tone="warning"
+            message={failureText(lists.error)}
+            action={{label: t('common:retry'), onPress: lists.retry}}
+          />
+        )}
+      </View>
+      <FlatList<Item>
+        key={shown}
+        data={lists[shown]}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        windowSize={5}
+        // The rows' sheets are its children, and their buttons must work with the keyboard up.
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          isSynced && lists.isLoading ? (
+            <SkeletonCards />
+          ) : (
+            <EmptyList list={shown} offersSignIn={isSynced && lists.isGuest} />
+          )
+        }
+        ListFooterComponent={
+          isSynced && isOnline && lists[shown].length > 0 ? (
+            <Text variant="caption" color="muted" style={styles.hint}>
+              {t('swipeHint')}
+            </Text>
+          ) : null
+        }
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: {gap: space.md, padding: space.lg, paddingBottom: space.sm},
+  list: {flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.sm},
+  hint: {textAlign: 'center'},
+});
 
 export default SavedScreen;

@@ -1,3 +1,15 @@
 import type en from '../en/onboarding';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Connaissez la parcelle avant d’acheter',
+  message:
+    'Touchez une parcelle, partout en France. Lopin réunit ce qu’en disent les données publiques, sources et dates à l’appui.',
+  topics: {
+    sales: 'Ventes',
+    energy: 'Énergie',
+    risks: 'Risques',
+    planning: 'Urbanisme',
+  },
+  openMap: 'Ouvrir la carte',
+  signedInAs: 'Compte connecté : {{email}}',
+} satisfies typeof en;

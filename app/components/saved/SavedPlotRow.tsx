@@ -1,0 +1,72 @@
+import type {SavedPlot} from '@lopin/domain/saved';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormat} from '../../i18n/useLanguage';
+import {colors, radius, space, TOUCH_TARGET} from '../../styles/tokens';
+import Icon from '../../ui/Icon';
+import Tap from '../../ui/Tap';
+import Text from '../../ui/Text';
+import {useCachedPlot} from '../plotSheet/useCachedPlot';
+import NoteSheet from './NoteSheet';
+import PlotRow from './PlotRow';
+import SwipeToDelete from './SwipeToDelete';
+import {useSavedPlot} from './useSavedPlot';
+
+type Props = {item: SavedPlot};
+
+const SavedPlotRow = ({item: {plotRef, note, savedAt}}: Props) => {
+  const {t} = useTranslation('saved');
+  const format = useFormat();
+  const plot = useCachedPlot(plotRef);
+  const {toggle, error, blockedReason} = useSavedPlot(plotRef);
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <View>
+      <SwipeToDelete onDelete={toggle} disabled={!!blockedReason} error={error}>
+        {deleteAction => (
+          <View style={styles.item}>
+            <PlotRow
+              {...deleteAction}
+              cadastralRef={plotRef}
+              plot={plot}
+              when={t('plots.savedOn', {date: format.shortDate(savedAt)})}
+            />
+            <Tap
+              aria-label={note ? t('note.edit', {note}) : t('note.add')}
+              onPress={() => setIsEditing(true)}
+              style={styles.note}>
+              <Icon name="pencil-outline" size={18} color="muted" />
+              <Text
+                variant="small"
+                color={note ? 'text' : 'muted'}
+                numberOfLines={3}
+                style={styles.noteText}>
+                {note || t('note.add')}
+              </Text>
+            </Tap>
+          </View>
+        )}
+      </SwipeToDelete>
+      <NoteSheet
+        cadastralRef={plotRef}
+        isVisible={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  item: {borderRadius: radius.card, backgroundColor: colors.fill},
+  note: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.md,
+  },
+  noteText: {flex: 1},
+});
+
+export default SavedPlotRow;
