@@ -27,8 +27,9 @@ export const openAtlas = (options: LoaderOptions) => {
 
     close: async () => {
       stopRetrying();
-      await loader.close();
+      // The writer goes last: only it can fold the write-ahead log into the file.
       reader.db.close();
+      await loader.close();
     },
   };
 };

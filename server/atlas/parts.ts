@@ -16,7 +16,7 @@ export const PREREQUISITES: Partial<Record<Loadable, Part>> = {
 export type StoredPart = {
   /** Null where the source gives no date of its own. */
   editionDate: string | null;
-  /** In ms. Rises each time that the part is replaced. */
+  /** In ms, and greater than that of any part written before it. */
   loadedAt: number;
   /** When the source was last found to hold the same, in ms. */
   checkedAt: number;

@@ -15,6 +15,7 @@ export const SCHEMA = `
     row_count INTEGER NOT NULL,
     PRIMARY KEY (commune, part)
   ) WITHOUT ROWID;
+  CREATE INDEX parts_by_time ON parts (loaded_at);
 
   CREATE TABLE municipalities (
     id INTEGER PRIMARY KEY,

@@ -27,6 +27,11 @@ const VERSION = `
      WHERE commune = :communeCode AND part IN (SELECT value FROM json_each(:parts))),
     (SELECT count(*) FROM placements WHERE commune = :communeCode))`;
 
+/** Later than every other, even if the clock was set back. */
+const NEXT_STAMP =
+  'max(:now, ifnull((SELECT max(loaded_at) FROM parts), 0) + 1)';
+const THIS_PART = 'commune = :communeCode AND part = :part';
+
 /** What every task of the loader works with. */
 export const createJob = (
   {atlas, sources}: LoaderTools,
@@ -37,6 +42,8 @@ export const createJob = (
   const each = pacedLoop(priority === 'tap');
   const receivedAt = Date.now();
   const now = () => new Date(sentAt.getTime() + Date.now() - receivedAt);
+  const mark = (sql: string, values: object) =>
+    db.prepare(sql).run({communeCode, now: now().getTime(), ...values});
   let skippedRows = 0;
 
   return {
@@ -87,28 +94,20 @@ export const createJob = (
     },
 
     markLoaded: (part: Loadable, edition: Edition) =>
-      db
-        .prepare(
-          `INSERT INTO parts VALUES (:communeCode, :part, :editionDate, :now, :now, :rowCount)
-           ON CONFLICT DO UPDATE SET edition_date = :editionDate, checked_at = :now,
-             loaded_at = max(:now, loaded_at + 1), row_count = :rowCount`,
-        )
-        .run({communeCode, part, now: now().getTime(), ...edition}),
+      mark(
+        `REPLACE INTO parts
+         VALUES (:communeCode, :part, :editionDate, ${NEXT_STAMP}, :now, :rowCount)`,
+        {part, ...edition},
+      ),
 
     /** Tells whoever caches by `loadedAt`, such as tiles, that some rows changed. */
     markChanged: (part: Part) =>
-      db
-        .prepare(
-          'UPDATE parts SET loaded_at = max(?, loaded_at + 1) WHERE commune = ? AND part = ?',
-        )
-        .run(now().getTime(), communeCode, part),
+      mark(`UPDATE parts SET loaded_at = ${NEXT_STAMP} WHERE ${THIS_PART}`, {
+        part,
+      }),
 
-    markChecked: (part: Loadable) =>
-      db
-        .prepare(
-          'UPDATE parts SET checked_at = ? WHERE commune = ? AND part = ?',
-        )
-        .run(now().getTime(), communeCode, part),
+    markChecked: (part: Part) =>
+      mark(`UPDATE parts SET checked_at = :now WHERE ${THIS_PART}`, {part}),
   };
 };
 

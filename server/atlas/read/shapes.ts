@@ -13,25 +13,32 @@ export type PlotShape = {
   /** From the centroid to the nearest edge: the room for a label. */
   clearanceM: number;
 };
-export type RatedShape = {outline: Outline; energyClass: Rating};
+export type RatedShape = PlotShape & {energyClass: Rating};
 export type ZoneShape = ZoneFacts & {outline: Outline};
 
-type Encoded<Row> = Row & {outline: Buffer};
+type PlotRow = Point & {id: number; clearanceM: number; outline: Buffer};
+
+const PLOT_COLUMNS =
+  'plots.id, plots.lat, plots.lon, clearance_dm / 10.0 AS clearanceM, outline';
+
+const toPlotShape = (row: PlotRow): PlotShape => ({
+  cadastralRef: refOfPlotId(row.id),
+  outline: decodeOutline(row.outline),
+  centroid: {lat: row.lat, lon: row.lon},
+  clearanceM: row.clearanceM,
+});
 
 /** What lies in given bounds, for tiles and plans. */
 export const shapeQueries = (db: Db) => {
-  const plots = db.prepare<
-    Bounds,
-    Encoded<Point & {id: number; clearanceM: number}>
-  >(
-    `SELECT id, lat, lon, clearance_dm / 10.0 AS clearanceM, outline
-     FROM plot_bounds CROSS JOIN plots USING (id) WHERE ${MEETS_BOUNDS}`,
+  const plots = db.prepare<Bounds, PlotRow>(
+    `SELECT ${PLOT_COLUMNS} FROM plot_bounds CROSS JOIN plots USING (id)
+     WHERE ${MEETS_BOUNDS}`,
   );
   const ratedPlots = db.prepare<
     Bounds & {today: string},
-    Encoded<{energyClass: Rating}>
+    PlotRow & {energyClass: Rating}
   >(
-    `SELECT outline, energy_class AS energyClass
+    `SELECT ${PLOT_COLUMNS}, energy_class AS energyClass
      FROM plot_bounds
        CROSS JOIN certificates ON certificates.id = (
          SELECT min(id) FROM certificates WHERE plot_id = plot_bounds.id AND ${IS_CURRENT})
@@ -45,26 +52,20 @@ export const shapeQueries = (db: Db) => {
     )
     .pluck();
   // A zone that crosses a border is stored by both municipalities.
-  const zones = db.prepare<Bounds, Encoded<{facts: string}>>(
+  const zones = db.prepare<Bounds, {facts: string; outline: Buffer}>(
     `SELECT facts, outline FROM zone_bounds CROSS JOIN zones USING (id)
      WHERE ${MEETS_BOUNDS} GROUP BY outline`,
   );
 
   return {
     plotsIn: (bounds: Bounds): PlotShape[] =>
-      plots.all(bounds).map(({id, lat, lon, clearanceM, outline}) => ({
-        cadastralRef: refOfPlotId(id),
-        outline: decodeOutline(outline),
-        centroid: {lat, lon},
-        clearanceM,
-      })),
+      plots.all(bounds).map(toPlotShape),
 
     /** Plots with a current certificate, and the class of the newest. */
     ratedPlotsIn: (bounds: Bounds, today: string): RatedShape[] =>
-      ratedPlots.all({...bounds, today}).map(({outline, energyClass}) => ({
-        outline: decodeOutline(outline),
-        energyClass,
-      })),
+      ratedPlots
+        .all({...bounds, today})
+        .map(row => ({...toPlotShape(row), energyClass: row.energyClass})),
 
     buildingsIn: (bounds: Bounds): Outline[] =>
       structures.all({...bounds, isPool: 0}).map(decodeOutline),
