@@ -63,14 +63,12 @@ const mayRateBetter = ({heatingEnergy, issuedAt, energyClass}: EnergyCert) =>
 /** All but the certificates themselves, which are worded one by one as they are shown. */
 export const wordEnergy = ({items}: EnergyData, language: Language) => {
   const text = ENERGY_TEXT[language];
-  const only = items.length === 1 ? items[0] : undefined;
+  const isSpread = items.length > 1;
   return {
-    intro: only
-      ? undefined
-      : text.spread(FORMATS[language].number(items.length)),
+    intro: isSpread && text.spread(FORMATS[language].number(items.length)),
     ladders: SCALES.map(({scale, field, swatches}) => ({
       title: text.scales[scale],
-      isSpread: !only,
+      isSpread,
       steps: RATINGS.map(rating => ({
         rating,
         swatch: swatches[rating],

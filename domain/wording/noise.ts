@@ -1,10 +1,10 @@
 import {FORMATS} from '../format';
 import type {Language} from '../language';
 import type {NoiseZone} from '../noise';
-import {linkTo, present, type Entry, type Fact, type Link} from './parts';
+import {linkTo, present, type Entry, type Fact} from './parts';
 import {NOISE_TEXT} from './text/noise';
 
-type NoiseWords = {finding: Entry; facts: Fact[]; link?: Link; notes: string[]};
+type NoiseWords = {finding: Entry; facts: Fact[]; notes: string[]};
 
 export const wordNoise = (
   {zone, airport, orderDate, orderUrl}: NoiseZone,
@@ -26,6 +26,7 @@ export const wordNoise = (
         concern: zone <= 'B' ? 'danger' : 'warning',
       },
       lines: [text.meanings[zone]],
+      link: linkTo(text.order, orderUrl),
     },
     facts: present(
       airport && {label: text.airport, value: airport},
@@ -34,7 +35,6 @@ export const wordNoise = (
         value: FORMATS[language].date(orderDate),
       },
     ),
-    link: linkTo(text.order, orderUrl),
     notes: [text.statementNote],
   };
 };

@@ -15,6 +15,8 @@ export type Entry = {
   link?: Link;
 };
 
+export type EntryGroup = {heading: string; entries: Entry[]; caveat?: string};
+
 type Maybe<Value> = Value | null | undefined | false | 0 | '';
 
 export const present = <Value>(...values: Maybe<Value>[]) =>

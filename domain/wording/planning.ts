@@ -31,7 +31,10 @@ export const wordZone = (zone: PlanningZone, language: Language) => {
     title: joined(!isNational && text.zone(zone.zoneCode), name),
     kindName: name,
     color: ZONE_COLORS[zone.zoneType ?? 'other'],
-    share: IDENTITY_TEXT[language].ofThePlot(format.percent(zone.share)),
+    tag: {
+      label: IDENTITY_TEXT[language].ofThePlot(format.percent(zone.share)),
+      concern: 'neutral' as const,
+    },
     lines: present(
       meaning,
       !isNational && zone.description && text.quoted(zone.description),

@@ -1,12 +1,14 @@
 import type {Language} from '../language';
-import type {PlanningDetail, PlanningRule} from '../planning';
+import {
+  PLANNING_RULE_KINDS,
+  type PlanningDetail,
+  type PlanningRule,
+} from '../planning';
 import {foldText} from '../text';
 import {linkTo, present, type Entry} from './parts';
 import {PLANNING_TEXT} from './text/planning';
 import {PLANNING_DETAIL_TEXT} from './text/planningDetail';
 import {SECTION_TEXT} from './text/sections';
-
-const KINDS = ['prescription', 'easement', 'notice'] as const;
 
 const wordRule = (rule: PlanningRule, language: Language): Entry => {
   const text = PLANNING_DETAIL_TEXT[language];
@@ -32,7 +34,7 @@ export const wordPlanningDetail = (
 ) => {
   const text = PLANNING_DETAIL_TEXT[language];
   return {
-    groups: KINDS.map(kind => {
+    groups: PLANNING_RULE_KINDS.map(kind => {
       const rules = items.filter(rule => rule.kind === kind);
       const ifAnswered = rules.length > 0 ? undefined : text.nonePublished;
       return {

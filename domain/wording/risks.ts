@@ -57,12 +57,12 @@ export const wordRisks = (data: RisksData, language: Language) => {
     // Names only: the municipality's grade says nothing of the plot.
     inMunicipality: elsewhere.length > 0 && {
       heading: text.inMunicipality,
-      caveat: text.inMunicipalityNote,
+      caveat: data.isMunicipalityOnly ? undefined : text.inMunicipalityNote,
       entries: byKind(elsewhere, text.kinds).map(({heading, entries}) => ({
         title: heading,
         lines: [entries.map(({title}) => title).join(' · ')],
       })),
     },
-    notes: present(!data.isMunicipalityOnly && text.pointNote),
+    notes: present(atPlot.length > 0 && text.pointNote),
   };
 };

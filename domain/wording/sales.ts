@@ -41,7 +41,7 @@ const wordPrices = (prices: NeighbourhoodPrices, language: Language) => {
   const format = FORMATS[language];
   return {
     title: text.titles[prices.propertyType],
-    median: {label: text.median, value: format.eurosPerM2(prices.median)},
+    value: format.eurosPerM2(prices.median),
     lines: [
       text.middleHalf(
         format.euros(prices.lowerQuartile),
@@ -69,7 +69,7 @@ export const wordSales = (data: SalesData, language: Language) => {
     nearby: data.neighbourhood.length > 0 && {
       heading: text.nearby.heading,
       caveat: text.nearby.caveat,
-      prices: data.neighbourhood.map(prices => wordPrices(prices, language)),
+      entries: data.neighbourhood.map(prices => wordPrices(prices, language)),
     },
   };
 };

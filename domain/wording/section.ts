@@ -17,6 +17,6 @@ export const wordSource = (source: Source, language: Language) => {
 export const wordAbsence = ({status, reason}: Section, language: Language) => {
   const text = SECTION_TEXT[language];
   return status === 'empty' || status === 'notCovered'
-    ? {message: text.noData, reason: reason && text.reasons[reason]}
+    ? {title: text.noData, lines: reason ? [text.reasons[reason]] : []}
     : undefined;
 };

@@ -34,8 +34,7 @@ const en = {
     'Provisional list: a sale may include more than is shown, so no price per m² is given.',
   nearby: {
     heading: 'Prices nearby',
-    titles: {house: 'Houses', flat: 'Flats'},
-    median: 'Median',
+    titles: {house: 'Houses, median', flat: 'Flats, median'},
     middleHalf: (low: string, high: string) =>
       `The middle half sold for ${low} to ${high}.`,
     basis: (count: string, radius: string, from: string, to: string) =>
@@ -77,8 +76,7 @@ const fr: typeof en = {
     'Liste provisoire : une vente peut comprendre d’autres biens, d’où l’absence de prix au m².',
   nearby: {
     heading: 'Prix aux alentours',
-    titles: {house: 'Maisons', flat: 'Appartements'},
-    median: 'Médiane',
+    titles: {house: 'Maisons, prix médian', flat: 'Appartements, prix médian'},
     middleHalf: (low, high) =>
       `La moitié des ventes se situe entre ${low} et ${high}.`,
     basis: (count, radius, from, to) =>
