@@ -1,10 +1,11 @@
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {Worker} from 'node:worker_threads';
+import {MessageChannel} from 'node:worker_threads';
 import Database from 'better-sqlite3';
+import {Piscina} from 'piscina';
 import {SourceError} from '../sources/SourceError';
 import type {SalesProgress} from './buildSales';
-import type {BuildNews, BuildOrder} from './buildWorker';
+import type {BuildOrder} from './buildTask';
 import {salesPaths} from './schema';
 
 const LOCK_RETRY_MS = 250;
@@ -44,23 +45,27 @@ export const buildAside = async (
   onProgress?: (progress: SalesProgress) => void,
 ): Promise<void> => {
   signal.throwIfAborted();
-  const worker = new Worker(new URL('./buildWorker.ts', import.meta.url), {
-    workerData: order,
+  const thread = new Piscina({
+    filename: new URL('./buildTask.ts', import.meta.url).href,
+    minThreads: 1,
+    maxThreads: 1,
+    // Otherwise the thread freezes after its task, before it has closed the port.
+    atomics: 'disabled',
   });
-  let failure: SourceError | undefined;
-  worker.on('message', (news: BuildNews) => {
-    if ('problem' in news) {
-      failure = new SourceError('salesFiles', news.problem);
-    } else {
-      onProgress?.(news.progress);
-    }
-  });
-  const stop = () => worker.postMessage('stop');
+  const {port1: news, port2: port} = new MessageChannel();
+  const stop = () => news.close();
+  news.on('message', progress => onProgress?.(progress));
   signal.addEventListener('abort', stop);
-  await once(worker, 'exit').finally(() =>
-    signal.removeEventListener('abort', stop),
-  );
-  if (failure) {
-    throw failure;
+  try {
+    const [problem] = await Promise.all([
+      thread.run({...order, port}, {transferList: [port]}),
+      once(news, 'close'),
+    ]);
+    if (problem) {
+      throw new SourceError('salesFiles', problem);
+    }
+  } finally {
+    signal.removeEventListener('abort', stop);
+    await thread.destroy();
   }
 };

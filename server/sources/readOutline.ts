@@ -1,20 +1,32 @@
-import type {Outline, Ring} from '@lopin/domain/geo';
+import type {Outline, Position, Ring} from '@lopin/domain/geo';
 
 // Checked by hand: a schema would copy each of a city's millions of positions.
-const isPosition = (value: unknown): boolean =>
+const isPosition = (value: unknown): value is Position =>
   Array.isArray(value) &&
   typeof value[0] === 'number' &&
   typeof value[1] === 'number' &&
   Math.abs(value[0]) <= 180 &&
   Math.abs(value[1]) <= 90;
 
-const isRing = (value: unknown): value is Ring =>
-  Array.isArray(value) && value.length >= 4 && value.every(isPosition);
+// Three corners, and the first one again.
+const MIN_RING_LENGTH = 4;
 
-const readPolygon = (rings: unknown): Ring[] | null =>
-  Array.isArray(rings) && isRing(rings[0]) ? rings.filter(isRing) : null;
+const readRing = (value: unknown): Ring | null => {
+  if (!Array.isArray(value) || !value.every(isPosition)) {
+    return null;
+  }
+  const [first, last] = [value[0], value.at(-1)];
+  const isOpen = first && (first[0] !== last?.[0] || first[1] !== last[1]);
+  const ring = isOpen ? [...value, first] : value;
+  return ring.length >= MIN_RING_LENGTH ? ring : null;
+};
 
-/** A GeoJSON surface without its parts and holes that enclose nothing; null if none is left. */
+const readPolygon = (value: unknown): Ring[] | null => {
+  const rings = Array.isArray(value) ? value.map(readRing) : [];
+  return rings[0] ? rings.filter(ring => ring !== null) : null;
+};
+
+/** A GeoJSON surface with its rings closed and the broken ones dropped; null if none is left. */
 export const readOutline = (geometry: unknown): Outline | null => {
   const {type, coordinates} = (geometry ?? {}) as Record<string, unknown>;
   if (type === 'Polygon') {
