@@ -24,8 +24,8 @@ export type TravelMode = (typeof TRAVEL_MODES)[number];
 const sortSchema = z.enum(['distance', 'area', 'newest', 'reference']);
 export type SearchSort = z.infer<typeof sortSchema>;
 
-/** Null, like a missing field, is "any". */
-const filtersSchema = z.object({
+/** Null, like a missing field, is "any". A misspelt filter is refused rather than ignored. */
+const filtersSchema = z.strictObject({
   energyMin: ratingSchema.nullish(),
   energyMax: ratingSchema.nullish(),
   ghgMin: ratingSchema.nullish(),
@@ -135,7 +135,9 @@ export const searchRequestSchema = searchFieldsSchema.superRefine(
 );
 
 /** The first thing in a search that a free user may not run, if any. */
-export const proFeatureOfSearch = (search: SearchRequest) => {
+export const proFeatureOfSearch = (
+  search: SearchRequest,
+): 'zones' | 'municipalities' | 'zoneType' | null => {
   if (search.areaMode !== 'municipalities') {
     return 'zones';
   }

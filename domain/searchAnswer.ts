@@ -3,6 +3,7 @@ import {energyCertSchema} from './energy';
 import {outlineSchema, pointSchema} from './geo';
 import {zoneTypeSchema} from './planning';
 import {PLOT_FILTERS} from './search';
+import {daySchema} from './wire';
 
 const certificateSchema = energyCertSchema.pick({
   id: true,
@@ -72,6 +73,8 @@ export const searchAnswerSchema = z.object({
   cap: z.int(),
   /** More matched than the cap lets through. */
   truncated: z.boolean(),
+  /** When the oldest data behind the rows was last checked against its source. */
+  dataDate: daySchema,
   coverage: coverageSchema,
   zone: outlineSchema.optional(),
 });
