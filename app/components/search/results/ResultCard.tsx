@@ -1,0 +1,85 @@
+import type {SearchRow} from '@lopin/domain/searchAnswer';
+import {joined} from '@lopin/domain/wording/parts';
+import {plotName} from '@lopin/domain/wording/plotHeading';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat, useLanguage} from '../../../i18n/useLanguage';
+import {useAppNavigation} from '../../../navigation/routes';
+import Badge from '../../../ui/Badge';
+import PlotCard from '../../../ui/PlotCard';
+import RatingBadge from '../../../ui/RatingBadge';
+
+type Props = {row: SearchRow};
+
+export const keyOfRow = (row: SearchRow) =>
+  row.status === 'resolved' ? row.cadastralRef : row.certificate.id;
+
+const ResultCard = ({row}: Props) => {
+  const {t} = useTranslation('search');
+  const navigation = useAppNavigation();
+  const language = useLanguage();
+  const format = useFormat();
+  const {certificate, distanceM} = row;
+
+  const place = joined(
+    row.communeName,
+    distanceM !== null && t('row.away', {distance: format.distance(distanceM)}),
+  );
+  const home =
+    certificate &&
+    joined(
+      certificate.dwellingType && t(`dwellings.${certificate.dwellingType}`),
+      t('row.rated', {date: format.shortDate(certificate.issuedAt)}),
+    );
+  const ratings = certificate && (
+    <>
+      <RatingBadge scale="energy" rating={certificate.energyClass} />
+      <RatingBadge scale="ghg" rating={certificate.ghgClass} />
+    </>
+  );
+
+  if (row.status === 'unresolved') {
+    const filters = row.uncheckedFilters
+      .map(name => t(`plotFilters.${name}`))
+      .join(', ');
+    return (
+      <PlotCard
+        testID="result"
+        outline={null}
+        title={row.address ?? t('row.noAddress')}
+        lines={[
+          place,
+          home,
+          t('row.noPlot'),
+          filters && t('row.unchecked', {filters}),
+        ]}
+        badges={
+          <>
+            <Badge tone="warning" label={t('row.unresolved')} />
+            {ratings}
+          </>
+        }
+      />
+    );
+  }
+
+  const {cadastralRef} = row;
+  return (
+    <PlotCard
+      testID="result"
+      outline={row.geometry}
+      title={row.address ?? plotName(cadastralRef, language)}
+      lines={[place, cadastralRef, home]}
+      badges={
+        <>
+          <Badge label={format.area(row.areaM2)} />
+          {ratings}
+          {row.poolCount > 0 && <Badge tone="info" label={t('row.pool')} />}
+        </>
+      }
+      onPress={() => navigation.navigate('PlotSheet', {cadastralRef})}
+    />
+  );
+};
+
+export default memo(ResultCard);

@@ -1,0 +1,110 @@
+import {CREDITS} from '@lopin/domain/credits';
+import type {SearchRequest} from '@lopin/domain/search';
+import type {SearchAnswer, SearchRow} from '@lopin/domain/searchAnswer';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
+import {useFormat} from '../../../i18n/useLanguage';
+import {space} from '../../../styles/tokens';
+import Banner from '../../../ui/Banner';
+import EmptyState from '../../../ui/EmptyState';
+import SkeletonCards from '../../../ui/SkeletonCards';
+import Text from '../../../ui/Text';
+import {useSearchSummary} from '../useSearchSummary';
+import Notices from './Notices';
+import ResultCard, {keyOfRow} from './ResultCard';
+import {useEditSearch} from './useEditSearch';
+import type {Results} from './useResults';
+
+type Props = {request: SearchRequest; answer: SearchAnswer; results: Results};
+
+const renderRow: ListRenderItem<SearchRow> = ({item}) => (
+  <View style={styles.row}>
+    <ResultCard row={item} />
+  </View>
+);
+
+const sourcesOf = ({filters}: SearchRequest, {zone}: SearchAnswer) =>
+  [
+    CREDITS.registry,
+    CREDITS.addresses,
+    CREDITS.energy,
+    ...(filters.zoneTypes?.length ? [CREDITS.planning] : []),
+    ...(zone ? [CREDITS.roads] : []),
+  ]
+    .map(({name}) => name)
+    .join(' · ');
+
+const ResultList = ({request, answer, results}: Props) => {
+  const {t} = useTranslation('search');
+  const format = useFormat();
+  const summary = useSearchSummary();
+  const edit = useEditSearch(request);
+  const {complete, detailed} = answer.coverage;
+
+  return (
+    <FlatList
+      testID="results"
+      data={answer.items}
+      keyExtractor={keyOfRow}
+      renderItem={renderRow}
+      // Few rows at a time, so that no frame of a fast scroll has much to draw.
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <View>
+            <Text variant="label" numberOfLines={2}>
+              {summary.where(request)}
+            </Text>
+            <Text variant="small" color="muted">
+              {summary.what(request)}
+            </Text>
+          </View>
+          <Notices answer={answer} results={results} />
+          {results.isFinal && !detailed && (
+            <Banner
+              icon="download-outline"
+              message={t('notices.undetailed')}
+              action={{
+                label: t('notices.loadDetails'),
+                onPress: results.loadDetails,
+              }}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        results.isFinal ? (
+          <EmptyState
+            icon="map-search-outline"
+            title={t(complete ? 'results.empty' : 'results.emptySoFar')}
+            action={edit}
+          />
+        ) : (
+          <SkeletonCards count={results.isSearching ? 4 : 0} />
+        )
+      }
+      ListFooterComponent={
+        answer.count > 0 ? (
+          <Text variant="caption" color="muted">
+            {t('results.sources', {
+              names: sourcesOf(request, answer),
+              date: format.date(answer.dataDate),
+            })}
+          </Text>
+        ) : null
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.lg},
+  header: {gap: space.sm, paddingVertical: space.md},
+  row: {paddingBottom: space.md},
+});
+
+export default ResultList;

@@ -1,0 +1,34 @@
+import {proFeatureOfSearch, type SearchRequest} from '@lopin/domain/search';
+import {useIsPro} from '../../auth/useIsPro';
+import {useAppNavigation} from '../../navigation/routes';
+import {AREA_ICONS, TRAVEL_ICONS} from './icons';
+import {useSearchSummary} from './useSearchSummary';
+
+/** Describes a search in a list, and runs it: its results, or the paywall when it needs Pro. */
+export const useSavedSearch = () => {
+  const navigation = useAppNavigation();
+  const summary = useSearchSummary();
+  const isPro = useIsPro();
+  const lockOn = (search: SearchRequest) =>
+    isPro ? null : proFeatureOfSearch(search);
+
+  return {
+    describe: (search: SearchRequest) => ({
+      icon:
+        search.areaMode === 'municipalities'
+          ? AREA_ICONS.municipalities
+          : TRAVEL_ICONS[search.travelMode ?? 'drive'],
+      area: summary.where(search),
+      filters: summary.what(search),
+    }),
+    isLocked: (search: SearchRequest) => lockOn(search) !== null,
+    run: (request: SearchRequest, savedName?: string) => {
+      const feature = lockOn(request);
+      if (feature) {
+        navigation.navigate('Paywall', {feature});
+      } else {
+        navigation.navigate('Results', {request, savedName});
+      }
+    },
+  };
+};
