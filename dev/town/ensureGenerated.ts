@@ -10,6 +10,10 @@ import {SCRATCH_DIR} from '../scratch';
 const GENERATED_DIR = join(SCRATCH_DIR, 'generated');
 const SOURCE_DIR = fileURLToPath(new URL('.', import.meta.url));
 
+/** A place for data that is worth keeping only while its dates hold. */
+export const folderOfToday = (name: string) =>
+  join(GENERATED_DIR, `${toDay(new Date())}-${name}`);
+
 const sourceFingerprint = () =>
   readdirSync(SOURCE_DIR, {recursive: true, encoding: 'utf8'})
     .filter(name => name.endsWith('.ts'))
@@ -39,12 +43,11 @@ export const ensureGenerated = async (
   name: string,
   write: (dir: string, today: Date) => Promise<void>,
 ): Promise<string> => {
-  const day = toDay(new Date());
-  const dir = join(GENERATED_DIR, `${day}-${name}-${sourceFingerprint()}`);
+  const dir = folderOfToday(`${name}-${sourceFingerprint()}`);
   if (existsSync(dir)) {
     return dir;
   }
-  const today = new Date(`${day}T12:00:00Z`);
+  const today = new Date(`${toDay(new Date())}T12:00:00Z`);
   await mkdir(GENERATED_DIR, {recursive: true});
   await removeOldDays(today);
   const draft = await mkdtemp(`${dir}.draft-`);

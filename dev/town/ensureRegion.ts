@@ -3,6 +3,7 @@ import {ensureGenerated} from './ensureGenerated';
 import {createDataWriter} from './files/createDataWriter';
 import {placeOnEarth} from './files/earth';
 import {openFolder} from './files/folder';
+import {createSalesWriter} from './files/sales';
 import {createBend} from './layout/bend';
 import type {Site} from './layout/blocks';
 import {bordersAround} from './layout/borders';
@@ -10,6 +11,7 @@ import {layOutMunicipality} from './layout/layOutMunicipality';
 import {distance, turn} from './layout/plane';
 import type {Identity} from './model';
 import {createRandom, type Random} from './random';
+import {deedsOf} from './records/deeds';
 import {createRegistrar, settle} from './records/settle';
 
 /** The middle of the first and largest municipality. */
@@ -135,4 +137,32 @@ export const ensureCity = ({seed}: {seed: number}) =>
       isCity: true,
     };
     return writeSites(dir, today, seed, [city], 50_000);
+  });
+
+/** A data folder of sales alone, near a million rows: one town's plots, sold anew under many names. */
+export const ensureSalesFiles = ({seed}: {seed: number}) =>
+  ensureGenerated(`sales-${seed}`, async (dir, today) => {
+    const registrar = createRegistrar(today, seed);
+    const {random} = registrar;
+    const terrain = {bend: createBend(KNOT_M, random), obstacles: []};
+    const town = layOutMunicipality(
+      identityOf(0),
+      regionSites(1, random)[0]!,
+      terrain,
+      random,
+    );
+    settle(town, registrar);
+
+    const folder = openFolder(dir);
+    const appendSales = createSalesWriter(folder, today);
+    for (const [index, {centre}] of regionSites(300, random).entries()) {
+      const identity = identityOf(index);
+      town.plots.forEach(
+        plot => (plot.ref = identity.code + plot.ref.slice(5)),
+      );
+      const deeds = deedsOf(town.plots, today, random);
+      const earth = placeOnEarth(placeOnEarth(REGION_CENTRE).point(centre));
+      await appendSales({...town, ...identity, deeds}, earth);
+    }
+    await folder.close();
   });

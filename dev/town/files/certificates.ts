@@ -21,6 +21,15 @@ const HEATING_LABELS: Record<Heating, string> = {
 const rankIn = (bounds: number[], value: number) =>
   bounds.filter(bound => value > bound).length;
 
+/** The energy class is the worse of the two ladders. */
+export const classesOf = (kwhPerM2: number, kgCo2PerM2: number) => {
+  const ghgRank = rankIn(CO2_BOUNDS, kgCo2PerM2);
+  return {
+    energyClass: RATINGS[Math.max(rankIn(KWH_BOUNDS, kwhPerM2), ghgRank)]!,
+    ghgClass: RATINGS[ghgRank]!,
+  };
+};
+
 const placeOf = (
   town: Municipality,
   address: Address,
@@ -58,15 +67,15 @@ const placeOf = (
 
 const figuresOf = (certificate: Certificate) => {
   const {home, issuedOn, kwhPerM2, kgCo2PerM2} = certificate;
-  const ghgRank = rankIn(CO2_BOUNDS, kgCo2PerM2);
+  const {energyClass, ghgClass} = classesOf(kwhPerM2, kgCo2PerM2);
   return {
     numero_dpe: certificate.id,
     numero_dpe_remplace: certificate.replaces,
     date_etablissement_dpe: toDay(issuedOn),
     date_visite_diagnostiqueur: toDay(certificate.visitedOn),
     date_fin_validite_dpe: toDay(add(issuedOn, {years: 10, days: -1})),
-    etiquette_dpe: RATINGS[Math.max(rankIn(KWH_BOUNDS, kwhPerM2), ghgRank)],
-    etiquette_ges: RATINGS[ghgRank],
+    etiquette_dpe: energyClass,
+    etiquette_ges: ghgClass,
     conso_5_usages_par_m2_ep: kwhPerM2,
     emission_ges_5_usages_par_m2: kgCo2PerM2,
     cout_total_5_usages: certificate.yearlyCostEur,

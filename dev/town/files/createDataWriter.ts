@@ -11,7 +11,7 @@ import {appendZoning} from './zoning';
 
 /** Writes municipalities in the providers' own formats, keeping none of them in memory. */
 export const createDataWriter = (folder: Folder, earth: Earth, today: Date) => {
-  const appendSales = createSalesWriter(folder, earth, today);
+  const appendSales = createSalesWriter(folder, today);
   const roads = createRoadWriter(folder, earth);
   return {
     add: (town: Municipality) =>
@@ -20,7 +20,7 @@ export const createDataWriter = (folder: Folder, earth: Earth, today: Date) => {
         writeAddresses(folder, earth, town),
         appendCertificates(folder, earth, town),
         appendZoning(folder, earth, town),
-        appendSales(town),
+        appendSales(town, earth),
         roads.append(town.streets),
         folder.appendFeatures('boundaries/communes.geojson.gz', [
           feature(earth.polygon(town.outline), {

@@ -83,17 +83,13 @@ const rowsOf = (deed: Deed, id: string, town: Municipality, earth: Earth) =>
     );
   });
 
-export const createSalesWriter = (
-  folder: Folder,
-  earth: Earth,
-  today: Date,
-) => {
+export const createSalesWriter = (folder: Folder, today: Date) => {
   const lastDay = toDay(salesPeriod(today).last);
   const fileOf = (year: number) =>
     `sales/full-${year}${lastDay === `${year}-06-30` ? '-s1' : ''}.csv.gz`;
   let written = 0;
 
-  return async (town: Municipality) => {
+  return async (town: Municipality, earth: Earth) => {
     const yearOf = (deed: Deed) => deed.signedOn.getUTCFullYear();
     for (const year of new Set(town.deeds.map(yearOf))) {
       const rows = town.deeds

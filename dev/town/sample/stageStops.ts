@@ -40,7 +40,7 @@ const replaceDeeds = (town: Municipality, plot: Plot, deeds: Deed[]) => {
 const stageHouse = (town: Municipality, {today, assessor}: Registrar) => {
   const plot = nearest(
     town,
-    [-60, 340],
+    [340, -20],
     ({pool, areaM2, address, centre}) =>
       pool &&
       areaM2 < 850 &&
