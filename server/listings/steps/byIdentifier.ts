@@ -1,0 +1,71 @@
+import {MAX_CANDIDATES} from '@lopin/domain/listing';
+import {findPlotsByRef, plotQueriesIn} from '../../places/plotsByRef';
+import type {Services} from '../../services';
+import {communeOfAddress} from '../../sources/addressId';
+import {MAX_MUNICIPALITIES} from '../match/thresholds';
+import {oneOrSeveral, openCertificate, type Step} from './step';
+
+/** A property on several plots has them all as candidates. */
+export const byReference: Step = async (
+  {refs = [], communeCodes},
+  {atlas, towns},
+) => {
+  const gazetteer = await towns();
+  const places = communeCodes.length <= MAX_MUNICIPALITIES ? communeCodes : [];
+  const queries = refs
+    .slice(0, MAX_CANDIDATES)
+    .flatMap(ref =>
+      (ref.place ? [ref.place] : places)
+        .flatMap(code =>
+          gazetteer
+            .find(code)
+            .filter(
+              ({town, former}) => (former ?? town).code === code.toUpperCase(),
+            ),
+        )
+        .flatMap(match => plotQueriesIn(match, ref)),
+    );
+  const {plots, failure} = await findPlotsByRef(atlas, queries);
+  if (failure) {
+    throw failure;
+  }
+  return oneOrSeveral(
+    plots
+      .slice(0, MAX_CANDIDATES)
+      .map(({cadastralRef}) => ({
+        cadastralRef,
+        reasons: [{kind: 'reference'}],
+      })),
+  );
+};
+
+/** Asks the register for the one certificate, rather than load its whole town. */
+const fetchCertificate = async (id: string, {atlas, sources}: Services) => {
+  const found = await sources.certificates.byNumber(id);
+  const link =
+    found?.addressId && found.hasHouseNumber
+      ? await atlas.findPlotOfAddress({
+          communeCode: communeOfAddress(found.addressId),
+          addressId: found.addressId,
+          point: found.point ?? undefined,
+        })
+      : null;
+  return found && {...found, ...link};
+};
+
+export const byCertificateNumber: Step = async (
+  {certificateId: id},
+  services,
+) => {
+  const certificate =
+    id &&
+    (services.atlas.certificate(id) ?? (await fetchCertificate(id, services)));
+  if (!certificate) {
+    return undefined;
+  }
+  return openCertificate(
+    certificate,
+    {reasons: [{kind: 'certificateId', id}]},
+    services.atlas,
+  );
+};

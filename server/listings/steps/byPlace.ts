@@ -1,0 +1,82 @@
+import {cityCodeOf} from '@lopin/domain/commune';
+import type {Services} from '../../services';
+import {MAX_MUNICIPALITIES} from '../match/thresholds';
+import {hasHouseNumber, isSameAddress} from '../streets';
+import {byRecords} from './byRecords';
+import {oneOrSeveral, withNeighbours, type Offer, type Step} from './step';
+
+/** The house number, if there is exactly one such in the listing's municipalities. */
+const geocode = async (
+  address: string | undefined,
+  communeCodes: string[],
+  {atlas, sources}: Services,
+) => {
+  const [firstCode] = communeCodes;
+  if (!address || !hasHouseNumber(address) || !firstCode) {
+    return undefined;
+  }
+  const town = atlas.municipality(cityCodeOf(firstCode))?.name ?? '';
+  const queries =
+    communeCodes.length > MAX_MUNICIPALITIES
+      ? [{text: `${address} ${town}`}]
+      : communeCodes.map(communeCode => ({text: address, communeCode}));
+  const guesses = await Promise.all(
+    queries.map(query =>
+      sources.geocoder.search({...query, type: 'housenumber'}),
+    ),
+  );
+  const found = guesses
+    .flat()
+    .filter(
+      guess =>
+        communeCodes.includes(guess.communeCode) &&
+        isSameAddress(address, guess),
+    );
+  return found.length === 1 ? found[0] : undefined;
+};
+
+export const byAddress: Step = async ({address, communeCodes}, services) => {
+  const found = await geocode(address, communeCodes, services);
+  if (!found) {
+    return undefined;
+  }
+  const {id: addressId, communeCode, point, label} = found;
+  const {atlas} = services;
+  const link = await atlas.findPlotOfAddress({communeCode, addressId, point});
+  if (!link) {
+    const nearby = oneOrSeveral(await withNeighbours([], point, atlas));
+    return nearby ?? {outcome: 'none', unplacedAddress: label};
+  }
+  const own: Offer = {
+    cadastralRef: link.plotRef,
+    address: label,
+    reasons: [{kind: 'address'}],
+  };
+  return {outcome: 'match', offers: await withNeighbours([own], point, atlas)};
+};
+
+/** Among several plots around the point, the records may still single one out. */
+export const byExactPoint: Step = async (listing, services) => {
+  const {pin} = listing;
+  if (pin?.radiusM !== 0) {
+    return undefined;
+  }
+  const nearby = await withNeighbours([], pin, services.atlas);
+  if (nearby.length < 2) {
+    return oneOrSeveral(nearby) ?? {outcome: 'none'};
+  }
+  const {outcome, offers = []} = await byRecords(listing, services);
+  return {
+    outcome: outcome === 'match' ? 'match' : 'candidates',
+    offers: await withNeighbours(offers, pin, services.atlas),
+  };
+};
+
+/** An address or a point that nothing vouches for gives candidates, and never a match. */
+export const byLoosePlace: Step = async (listing, services) => {
+  const {looseAddress, communeCodes, pin} = listing;
+  const found = await geocode(looseAddress, communeCodes, services);
+  const point = found?.point ?? (pin?.radiusM === null && pin);
+  const offers = point ? await withNeighbours([], point, services.atlas) : [];
+  return offers.length > 0 ? {outcome: 'candidates', offers} : undefined;
+};

@@ -1,0 +1,78 @@
+import {toNumber} from '../clues';
+import {
+  CLAUSE_END,
+  cuesOf,
+  lastCue,
+  NUMBER,
+  scan,
+  unanimous,
+  type Hit,
+} from './scan';
+
+const ENERGY_LABEL =
+  "dpe|(?:classe|etiquette|note) (?:d')?energie|(?:classe|classement|etiquette|bilan|performance|consommation|diagnostic) energetique|(?<![a-z] )energie(?= ?:)";
+const GHG_LABEL =
+  'ges|(?:classe|etiquette) climat|climat(?= ?:)|effet de serre';
+
+/** The printed scale: "A B C D E F G", with or without each step's bounds. */
+const LEGEND = new RegExp(
+  String.raw`(?:[<≤] ?=? ?\d{1,3}\s)?\b${[...'abcdefg'].join(String.raw`\b(?:[^a-z]| a (?=\d)){1,24}\b`)}\b`,
+  'g',
+);
+const FIGURE_WITH_UNIT = String.raw`(?<ahead>\d{1,4}(?:[.,]\d{1,2})?)(?: ?k[a-z\d /.]{1,16}an)?`;
+/** "A venir", "a été" and "d'un" are words, not classes. */
+const LETTER = String.raw`[b-g](?![a-z'\d]|\.[a-z])|a(?= ?(?:[^a-z\d' ]|$)| (?:et|ges|classe|indice|avec)\b)`;
+
+const ratingAfter = (label: string) =>
+  new RegExp(
+    String.raw`\b(?:${label})\b\)?[\s:=-]{0,4}(?:(?:est|en|de|classee?|note|lettre|categorie|excessive)[\s:]{1,3}){0,3}(?:${FIGURE_WITH_UNIT}[\s/-]{0,3})?[("']? ?(?<letter>${LETTER})(?:[ (:/-]{1,3}(?:indice )?(?<behind>\d{1,4})(?= ?(?:[)\n;/-]|[.,](?!\d)|et\b|ges\b|$)))?`,
+    'g',
+  );
+const ENERGY_RATING = ratingAfter(ENERGY_LABEL);
+const GHG_RATING = ratingAfter(GHG_LABEL);
+
+const CONSUMPTION = new RegExp(`(?<figure>${NUMBER})\\s?kwh?`, 'g');
+const EMISSIONS = new RegExp(
+  `(?<figure>${NUMBER})\\s?kg ?(?:de |eq?\\.? ?)?(?:c[o0]2|/ ?m2)`,
+  'g',
+);
+const ENERGY_KINDS = cuesOf({primary: 'primaire', final: 'finale?'});
+/** Final energy, a whole home's yearly total, or a stove's power. */
+const OTHER_ENERGY =
+  /^ ?(?:ef|\/ ?an(?! ?\/ ?m2)|par an|c\b)|^\S{0,9} \(?(?:d'|en )?(?:energie )?finale(?! ?:)/;
+const SCALE_STEP = /(?:[<>≤≥]|\d (?:a|-)|(?:moins|plus) de) ?$/;
+
+const readRating = (text: string, pattern: RegExp) => {
+  const found = Array.from(text.matchAll(pattern), match => match.groups!);
+  const letter = unanimous(found.map(groups => groups.letter));
+  const figures = found.map(({ahead, behind}) => ahead ?? behind);
+  return {
+    letter: letter?.toUpperCase(),
+    figure: letter && figures.find(Boolean),
+  };
+};
+
+const isPrimaryPerM2 = ({before, after}: Hit) =>
+  /^(?: ?ep|.{0,8}m2)/.test(after) || /dpe|conso|energ/.test(before)
+    ? lastCue(before, ENERGY_KINDS) !== 'final' && !OTHER_ENERGY.test(after)
+    : false;
+
+const figuresOf = (text: string, pattern: RegExp) =>
+  scan(text, pattern, {reach: 50, until: /[.!?]\s|kwh/}).filter(
+    ({before}) => !SCALE_STEP.test(before.split(CLAUSE_END).at(-1)!),
+  );
+
+/** Both classes, and the figure behind each. */
+export const readEnergy = (folded: string) => {
+  const text = folded.replace(LEGEND, '|');
+  const energy = readRating(text, ENERGY_RATING);
+  const ghg = readRating(text, GHG_RATING);
+  const consumption = figuresOf(text, CONSUMPTION).find(isPrimaryPerM2);
+  const [emissions] = figuresOf(text, EMISSIONS);
+  return {
+    energyClass: energy.letter,
+    ghgClass: ghg.letter,
+    consumptionKwhM2Year: toNumber(consumption?.groups.figure ?? energy.figure),
+    emissionsKgCo2M2Year: toNumber(emissions?.groups.figure ?? ghg.figure),
+  };
+};

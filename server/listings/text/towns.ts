@@ -1,0 +1,81 @@
+import {foldText} from '@lopin/domain/text';
+import type {TownMention} from '../clues';
+import {HEADLINE_LENGTH, isAgencys} from './address';
+import {CLAUSE_END, NEARBY, scan, type Hit} from './scan';
+
+const MAX_NAME_WORDS = 7;
+/** A listing names its town early; each mention costs a few look-ups. */
+const MAX_MENTIONS = 12;
+
+const CODE =
+  /(?<![\w.,/-])(?<postcode>\d{5})(?![\w/]|[.,]\d)|\((?<department>\d{2,3}|2[AB])\)/g;
+const PRICE_OR_REFERENCE = {
+  before: /\b(?:prix|ref|reference|mandat|annonce|lot|n°)[\s.:n°]{0,5}$/,
+  after: /^ ?(?:€|eur|e\b|fai|hai|m2|kwh)/,
+};
+const ARRONDISSEMENT =
+  /\b(?:paris|lyon|marseille)[ (-]{1,2}\d{1,2}(?=(?:er|[eè](?:me)?)?\b(?![.,]\d| ?(?:m2|pi[eè]ce|min|km|\d{3}\b)))/gi;
+const CAPITALISED = String.raw`\p{Lu}[\p{L}'-]{0,40}`;
+const PROPER_NAME = new RegExp(
+  String.raw`(?<!\p{L})${CAPITALISED}(?: (?:(?:sur|sous|en|de|du|des|la|le|les|lès|aux?|et) |[dl]'){0,2}${CAPITALISED}){0,6}`,
+  'gu',
+);
+const INTRODUCED =
+  /(?:\b(?:a|sur)|\b(?:commune|village|ville|bourg|centre|coeur) d[e']|\b(?:commune|ville|localisation)\s?:)\s?$/;
+/** In a headline the town follows the property with no word between. */
+const IN_HEADLINE =
+  /(?:^|m2|pieces?|maison|appartement|studio|vendre|€)[ ,:-]{0,3}$/;
+
+/** Typed text may have no capitals to go by, but it ends with its town. */
+const LAST_WORDS = /(?<=(?: [aà]|,) )[\p{L}' -]{2,45}$/gu;
+
+/** A name of unknown length, as every run of words from one end, longest first. */
+const runs = (text: string, from: 'start' | 'end') => {
+  const words = text.match(/[\p{L}\d'-]+/gu) ?? [];
+  const longest = Math.min(words.length, MAX_NAME_WORDS);
+  return Array.from({length: longest}, (_, dropped) => {
+    const count = longest - dropped;
+    return (
+      from === 'start' ? words.slice(0, count) : words.slice(-count)
+    ).join(' ');
+  });
+};
+
+const isHere = ({before}: Hit) =>
+  !isAgencys(before) && !NEARBY.test(before.split(CLAUSE_END).at(-1)!);
+
+/** What may be the property's town, likeliest first. Only the list of municipalities can tell. */
+export const readTownMentions = (text: string): TownMention[] => {
+  const find = (pattern: RegExp) =>
+    scan(text, pattern, {reach: 80, until: null})
+      .map(hit => ({
+        ...hit,
+        before: foldText(hit.before),
+        after: foldText(hit.after),
+      }))
+      .filter(isHere);
+
+  const coded: TownMention[] = find(CODE)
+    .filter(
+      ({before, after}) =>
+        !PRICE_OR_REFERENCE.before.test(before) &&
+        !PRICE_OR_REFERENCE.after.test(after),
+    )
+    .map(({groups, before, after}) => ({
+      ...groups,
+      names: [...runs(after, 'start'), ...runs(before, 'end')],
+    }));
+  const names = find(PROPER_NAME);
+  const named = [
+    ...find(ARRONDISSEMENT),
+    ...names.filter(({before}) => INTRODUCED.test(before)),
+    ...names.filter(
+      ({before, after}) => IN_HEADLINE.test(before) && !/^ [a-z]/.test(after),
+    ),
+    ...(text.length <= HEADLINE_LENGTH ? find(LAST_WORDS) : []),
+  ].map(({found}) => ({names: runs(found, 'start')}));
+
+  // Five digits with no name beside them may be any number.
+  const bare = coded.map(({postcode}) => ({names: [], postcode}));
+  return [...coded, ...named, ...bare].slice(0, MAX_MENTIONS);
+};
