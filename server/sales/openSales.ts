@@ -80,7 +80,9 @@ export const openSales = ({
     ofPlot: createPlotSales(store, sources.salesApi, clock),
     refresh,
     /** Loads the sales in the background, now and at each new release. */
-    keepFresh: () => void refreshForever(),
+    keepFresh: () => {
+      void refreshForever();
+    },
     close: async () => {
       closing.abort();
       await refreshes.onIdle();

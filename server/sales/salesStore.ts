@@ -97,7 +97,7 @@ export const openSalesStore = (stateDir: string) => {
       }
       return queries;
     },
-    close: () => void db?.close(),
+    close: () => db?.close(),
   };
 };
 

@@ -9,7 +9,6 @@ import {SourceError} from './SourceError';
 
 export type SourceAddress = PostalAddress & {
   id: string;
-  postcode: string;
   /** The plots that the municipality declares for it: often none, and some are gone. */
   declaredPlotRefs: string[];
 };
@@ -17,6 +16,7 @@ export type SourceAddress = PostalAddress & {
 const LAYOUT = {
   source: 'addresses',
   delimiter: ';',
+  mayBeBlank: true,
   columns: [
     'id',
     'numero',
@@ -57,7 +57,6 @@ const readAddress = (row: Row | null): SourceAddress | null => {
         id: normaliseAddressId(row.id),
         street,
         label: [street, row.code_postal, town].filter(Boolean).join(' '),
-        postcode: row.code_postal,
         point,
         declaredPlotRefs: row.cad_parcelles
           .split('|')
@@ -85,7 +84,7 @@ export const createAddresses = (baseUrl: string) => {
         http.stream(
           `${baseUrl}/communes/${code}/download/csv-legacy/adresses`,
           ({status, header, body}) => {
-            // Its own 404 is JSON, and a file with no address is an empty CSV body.
+            // Only the type tells its own 404 or blank file from a gateway's.
             const type = status === 404 ? 'application/json' : 'text/csv';
             if (!header('content-type').startsWith(type)) {
               throw new SourceError('addresses', `a ${status} is not ${type}`);

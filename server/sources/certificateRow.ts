@@ -1,3 +1,4 @@
+import {cityCodeOf} from '@lopin/domain/commune';
 import {
   ratingSchema,
   type DwellingType,
@@ -7,7 +8,11 @@ import {
 import type {Bounds, Point} from '@lopin/domain/geo';
 import {daySchema, toDay} from '@lopin/domain/wire';
 import {z} from 'zod';
-import {isHouseNumberId, normaliseAddressId} from './addressId';
+import {
+  communeOfAddress,
+  isHouseNumberId,
+  normaliseAddressId,
+} from './addressId';
 
 export type SourceCertificate = Omit<EnergyCert, 'plotRef' | 'linkMethod'> & {
   communeCode: string | null;
@@ -71,12 +76,18 @@ type Row = z.infer<typeof rowSchema>;
 
 export const CERTIFICATE_FIELDS = rowSchema.keyof().options;
 
+/** A row filed under Paris, Lyon or Marseille has its arrondissement in its address id. */
+const communeOf = ({code_insee_ban: code, identifiant_ban: id}: Row) => {
+  const ofAddress = id && communeOfAddress(normaliseAddressId(id));
+  return ofAddress && (!code || cityCodeOf(ofAddress) === code)
+    ? ofAddress
+    : code;
+};
+
 /** Overseas points are projected as if on the mainland, and land anywhere. */
 const pointOf = (row: Row): Point | null => {
   const [lat = NaN, lon = NaN] = row._geopoint?.split(',').map(Number) ?? [];
-  const isOverseas = /^9[78]/.test(
-    row.code_insee_ban ?? row.identifiant_ban ?? '',
-  );
+  const isOverseas = /^9[78]/.test(communeOf(row) ?? '');
   const {west, south, east, north} = MAINLAND;
   return !isOverseas && lat > south && lat < north && lon > west && lon < east
     ? {lat, lon}
@@ -118,7 +129,7 @@ export const readCertificate = (result: unknown): SourceCertificate | null => {
     heatingEnergy: heating === null ? null : heatingEnergyOf(heating),
     yearlyCostEur: row.cout_total_5_usages,
     address: row.adresse_ban ?? row.adresse_brut,
-    communeCode: row.code_insee_ban,
+    communeCode: communeOf(row),
     addressId: row.identifiant_ban && normaliseAddressId(row.identifiant_ban),
     hasHouseNumber: isHouseNumberId(row.identifiant_ban ?? ''),
     point: pointOf(row),

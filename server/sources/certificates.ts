@@ -38,7 +38,12 @@ type Description = z.infer<typeof descriptionSchema>;
 
 const pageSchema = z.object({
   results: z.array(z.unknown()),
-  next: z.url().optional(),
+  // Only its cursor, so that paging stays on the configured address.
+  next: z
+    .url()
+    .transform(url => new URL(url).searchParams.get('after'))
+    .pipe(z.string())
+    .optional(),
 });
 
 /** Rows come as published: expired and replaced ones too, and an id may repeat. */
@@ -72,19 +77,17 @@ export const createCertificates = (baseUrl: string, limitShare: number) => {
     for (const dataset of CERTIFICATE_DATASETS) {
       const {fields} = await describe(dataset, options);
       for (const filter of filters) {
-        let page = await http.json(
-          `${baseUrl}/datasets/${dataset}/lines`,
-          pageSchema,
-          {
+        const url = `${baseUrl}/datasets/${dataset}/lines`;
+        const query = {...filter, select: fields.join(), size: PAGE_SIZE};
+        let after: string | undefined;
+        do {
+          const page = await http.json(url, pageSchema, {
             ...options,
-            query: {...filter, select: fields.join(), size: PAGE_SIZE},
-          },
-        );
-        yield page.results;
-        while (page.next && page.results.length > 0) {
-          page = await http.json(page.next, pageSchema, options);
+            query: {...query, after},
+          });
           yield page.results;
-        }
+          after = page.results.length > 0 ? page.next : undefined;
+        } while (after);
       }
     }
   }

@@ -71,7 +71,7 @@ const acceptedText = (text: string): string =>
   text
     .normalize('NFC')
     .replace(/[\s\p{C}]+/gu, ' ')
-    .replace(/^[^\p{L}\d]+/u, '')
+    .replace(/^[^\p{Lu}\p{Ll}\d]+/u, '')
     .slice(0, TEXT_LENGTH.max)
     .trimEnd();
 

@@ -8,6 +8,8 @@ type Layout<Column> = {
   source: SourceName;
   delimiter: string;
   columns: readonly Column[];
+  /** The provider leaves out the header when it has no row. */
+  mayBeBlank?: boolean;
 };
 type Row<Column extends string> = Record<Column, string> | null;
 
@@ -48,5 +50,8 @@ export async function* readCsv<Column extends string>(
       readRow = rowReader(lines[0], layout);
       yield lines.slice(1).map(readRow);
     }
+  }
+  if (!readRow && !layout.mayBeBlank) {
+    throw new SourceError(layout.source, 'the file is blank');
   }
 }

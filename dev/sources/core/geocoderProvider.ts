@@ -15,7 +15,7 @@ const querySchema = z.object({
     .trim()
     .min(3)
     .max(200)
-    .regex(/^[\p{L}\d]/u),
+    .regex(/^[\p{Lu}\p{Ll}\d]/u),
   limit: z.coerce.number().min(1).max(50).default(10),
   autocomplete: z.stringbool().default(true),
   type: z.string().optional(),
