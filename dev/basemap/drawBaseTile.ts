@@ -87,7 +87,7 @@ const drawBaseTile = ({
   if (tile.z <= LAST_PLACE_NAME_ZOOM) {
     drawPlaces(pen, look);
   }
-  return pen.toPng(256);
+  return pen.toPng();
 };
 
 export default drawBaseTile;

@@ -5,6 +5,7 @@ import {milliseconds} from 'date-fns/milliseconds';
 import {tryAgainLater} from '../http/ApiError';
 import type {Services} from '../services';
 import type drawAtlasTile from './drawAtlasTile';
+import type {DrawingQueue} from './drawingQueue';
 import {requestParts, revisionsOf, stateOf} from './readiness';
 
 const DRAW = new URL('./drawAtlasTile.ts', import.meta.url);
@@ -13,7 +14,10 @@ const DRAW = new URL('./drawAtlasTile.ts', import.meta.url);
  * Never waits for a source, since a map holds few connections: it draws the
  * parts that are there, and `isWhole` says whether those were all.
  */
-export const createAtlasTiles = ({atlas, cache, clock, workers}: Services) => {
+export const createAtlasTiles = (
+  {atlas, cache, clock, workers}: Services,
+  inTurn: DrawingQueue,
+) => {
   const shelf = cache.images('atlasTiles', milliseconds({days: 30}));
 
   return async (layers: AtlasLayer[], tile: Tile, signal: AbortSignal) => {
@@ -34,12 +38,11 @@ export const createAtlasTiles = ({atlas, cache, clock, workers}: Services) => {
     const edition = layers.includes('energy')
       ? [today, ...revisions]
       : revisions;
+    const order = {tile, layers, today};
     const {value} = await shelf(
       `${layers}/${tile.z}/${tile.x}/${tile.y}@${edition}`,
-      async () =>
-        Buffer.from(
-          await workers.run<typeof drawAtlasTile>(DRAW, {tile, layers, today}),
-        ),
+      wanted =>
+        inTurn(() => workers.run<typeof drawAtlasTile>(DRAW, order), wanted),
       signal,
     );
     return {png: value, isWhole: state === 'ready'};

@@ -31,7 +31,7 @@ const drawAtlasTile = ({tile, layers, today}: Order) => {
   drawBoundaries(pen, plots);
   drawPlotLabels(pen, plots, rated, tags);
   drawZoneTags(pen, tags);
-  return pen.toPng(layers.join() === 'registry' ? 16 : 256);
+  return pen.toPng();
 };
 
 export default drawAtlasTile;

@@ -31,7 +31,7 @@ const drawRiskTile = async ({tile, source, clay, flood}: Order) => {
   context.globalCompositeOperation = 'destination-over';
   context.drawImage(images.clay, ...place);
   wash('destination-in', faded('#000000', OPACITY));
-  return toPng(256);
+  return toPng();
 };
 
 export default drawRiskTile;

@@ -10,7 +10,7 @@ import {
 import {TILE_PIXELS} from '@lopin/domain/layers';
 import {tileBounds, toWorld, type Tile} from '@lopin/domain/mercator';
 import {createCanvas, GlobalFonts} from '@napi-rs/canvas';
-import sharp from 'sharp';
+import {toPalettePng} from './palettePng';
 
 GlobalFonts.registerFromPath(
   createRequire(import.meta.url).resolve(
@@ -18,9 +18,7 @@ GlobalFonts.registerFromPath(
   ),
   'Inter',
 );
-// Each worker draws one tile at a time, and none twice.
-sharp.concurrency(1);
-sharp.cache(false);
+// Each worker draws one tile at a time.
 const context = createCanvas(TILE_PIXELS, TILE_PIXELS).getContext('2d');
 
 export type Lettering = {size: number; color: string; halo?: string};
@@ -117,13 +115,11 @@ export const startTile = (tile: Tile) => {
       context.fillText(text, x, baseline);
     },
 
-    /** A palette makes the file a third of the size; the canvas's own encoder is slow. */
-    toPng: (colours: 16 | 256): Promise<Uint8Array> =>
-      sharp(context.getImageData(0, 0, TILE_PIXELS, TILE_PIXELS).data, {
-        raw: {width: TILE_PIXELS, height: TILE_PIXELS, channels: 4},
-      })
-        .png({colours, effort: 1, dither: 0, compressionLevel: 4})
-        .toBuffer(),
+    toPng: (): Uint8Array =>
+      toPalettePng(
+        context.getImageData(0, 0, TILE_PIXELS, TILE_PIXELS).data,
+        TILE_PIXELS,
+      ),
   };
 };
 

@@ -13,15 +13,31 @@ export type ZoneTag = {
   width: number;
 };
 
-export const TAG_HEIGHT = 34;
+const TAG_HEIGHT = 34;
+const TAG_EDGE = 3;
 const LETTER_SIZE = 21;
 const LONGEST_CODE = 14;
 // The least distance from a tag's middle to its zone's edge.
-const ROOM = 13;
+const ROOM = 18;
+
+export const meetsTag = (
+  tags: ZoneTag[],
+  [x, y]: Position,
+  width: number,
+  height: number,
+) =>
+  tags.some(
+    tag =>
+      Math.abs(tag.at[0] - x) < (tag.width + width) / 2 &&
+      Math.abs(tag.at[1] - y) < (TAG_HEIGHT + height) / 2,
+  );
 
 /** The roomiest spot of a zone where a tag of this width stays whole in the tile. */
 const spotFor = (rings: Ring[], width: number): Position | null => {
-  const [left, top] = [Math.ceil(width / 2), TAG_HEIGHT / 2];
+  const [left, top] = [
+    Math.ceil(width / 2) + TAG_EDGE,
+    TAG_HEIGHT / 2 + TAG_EDGE,
+  ];
   const visible = rectClip(
     {left, top, right: TILE_PIXELS - left, bottom: TILE_PIXELS - top},
     rings.map(ring =>
@@ -39,13 +55,14 @@ const spotFor = (rings: Ring[], width: number): Position | null => {
 };
 
 /** Tints the zones, and returns their tags, which go on top of every layer. */
-export const drawZones = (pen: Pen, zones: ZoneShape[]): ZoneTag[] =>
-  zones.flatMap(({outline, zoneType, zoneCode}) => {
+export const drawZones = (pen: Pen, zones: ZoneShape[]): ZoneTag[] => {
+  const tags: ZoneTag[] = [];
+  for (const {outline, zoneType, zoneCode} of zones) {
     const color = ZONE_COLORS[zoneType ?? 'other'];
     const rings = pen.ringsOf(outline);
     pen.trace(rings);
-    pen.fill(faded(color, 0.2));
-    pen.stroke(faded(color, 0.85), 3.5);
+    pen.fill(faded(color, 0.18));
+    pen.stroke(faded(color, 0.7), 3);
 
     const text =
       zoneCode.length > LONGEST_CODE
@@ -53,8 +70,12 @@ export const drawZones = (pen: Pen, zones: ZoneShape[]): ZoneTag[] =>
         : zoneCode;
     const width = Math.max(TAG_HEIGHT, pen.widthOf(text, LETTER_SIZE) + 22);
     const at = spotFor(rings, width);
-    return at ? [{text, color, at, width}] : [];
-  });
+    if (at && !meetsTag(tags, at, width, TAG_HEIGHT)) {
+      tags.push({text, color, at, width});
+    }
+  }
+  return tags;
+};
 
 export const drawZoneTags = (pen: Pen, tags: ZoneTag[]) => {
   for (const {text, color, at, width} of tags) {
@@ -67,7 +88,7 @@ export const drawZoneTags = (pen: Pen, tags: ZoneTag[]) => {
       8,
     );
     pen.fill(BRAND_COLORS.surface);
-    pen.stroke(color, 3);
+    pen.stroke(color, TAG_EDGE);
     pen.write(text, at, {size: LETTER_SIZE, color: BRAND_COLORS.text});
   }
 };

@@ -5,7 +5,7 @@ import {TILE_PIXELS} from '@lopin/domain/layers';
 import {BRAND_COLORS, ENERGY_COLORS, MAP_COLORS} from '@lopin/domain/palette';
 import type {PlotShape, RatedShape} from '../atlas/read/shapes';
 import {faded, type Pen} from './pen';
-import {TAG_HEIGHT, type ZoneTag} from './planningLayer';
+import {meetsTag, type ZoneTag} from './planningLayer';
 
 // A label depends on its plot and the zoom alone, so its halves meet across tiles.
 
@@ -26,7 +26,7 @@ const drawBadge = (pen: Pen, rating: Rating, at: Position, room: number) => {
     LARGEST_BADGE_RADIUS,
     SMALLEST_BADGE_RADIUS + Math.max(0, pen.zoom - 16) * 3,
   );
-  if (room < radius * 0.7) {
+  if (room < radius * (pen.zoom < 16 ? 1.1 : 0.7)) {
     return;
   }
   const {fill, text} = ENERGY_COLORS[rating];
@@ -46,11 +46,7 @@ const givesWay = (
 ) =>
   Math.min(x, TILE_PIXELS - x) > width / 2 + size / 4 &&
   Math.min(y, TILE_PIXELS - y) > size &&
-  tags.some(
-    tag =>
-      Math.abs(tag.at[0] - x) < (tag.width + width + size / 2) / 2 &&
-      Math.abs(tag.at[1] - y) < (TAG_HEIGHT + size) / 2,
-  );
+  meetsTag(tags, [x, y], width + size / 2, size);
 
 /** Each plot's energy letter and number, as far as it has room; the letter comes first. */
 export const drawPlotLabels = (
@@ -65,6 +61,8 @@ export const drawPlotLabels = (
     color: MAP_COLORS.boundary,
     halo: faded(BRAND_COLORS.surface, 0.9),
   };
+  // From afar only fields are numbered, or a few gardens would stand out at random.
+  const leastRoom = size * (pen.zoom < 17 ? 1.4 : 0.75);
   const ratedRefs = new Set(rated.map(({cadastralRef}) => cadastralRef));
   const holdsBoth = (plot: PlotShape) =>
     numbered.length > 0 && roomIn(pen, plot) > size * 1.6;
@@ -76,7 +74,7 @@ export const drawPlotLabels = (
     if (
       isRated
         ? holdsBoth(plot)
-        : roomIn(pen, plot) > Math.max(width / 2, size * 0.9)
+        : roomIn(pen, plot) > Math.max(width / 2, leastRoom)
     ) {
       const [x, y] = middleOf(pen, plot);
       const at: Position = [x, isRated ? y + size : y];

@@ -3,10 +3,10 @@ import type {AtlasLayer, TileState} from '@lopin/domain/layers';
 import type {Atlas} from '../atlas/openAtlas';
 import {FRANCE, type Part, type PartState} from '../atlas/parts';
 
-const PART_DRAWN_BY: Record<AtlasLayer, Part> = {
-  registry: 'plots',
-  energy: 'certificates',
-  planning: 'zoning',
+const PARTS_DRAWN_BY: Record<AtlasLayer, Part[]> = {
+  registry: ['plots'],
+  energy: ['plots', 'certificates'],
+  planning: ['zoning'],
 };
 /** More than a tablet shows at the farthest zoom; one request loads no wider. */
 const WIDEST_RADIUS_M = 5000;
@@ -21,13 +21,12 @@ export const requestParts = (
   if (boundaries.status !== 'ready') {
     return [boundaries];
   }
+  const parts = [...new Set(layers.flatMap(layer => PARTS_DRAWN_BY[layer]))];
   const centre = centreOf(bounds);
   const radiusM = distanceM(centre, {lat: bounds.north, lon: bounds.east});
   return atlas
     .municipalitiesNear(centre, Math.min(radiusM, WIDEST_RADIUS_M))
-    .flatMap(({code}) =>
-      layers.map(layer => atlas.request(code, PART_DRAWN_BY[layer], 'area')),
-    );
+    .flatMap(({code}) => parts.map(part => atlas.request(code, part, 'area')));
 };
 
 /** When each part was loaded; 0 for one that is not. */

@@ -12,10 +12,10 @@ const drawFootprints = (
   color: string,
   opacity: number,
 ) => {
-  const fill = faded(color, opacity);
+  pen.context.fillStyle = faded(color, opacity);
   for (const outline of outlines) {
     pen.trace(pen.ringsOf(outline));
-    pen.fill(fill);
+    pen.context.fill('evenodd');
     if (pen.zoom >= STREET_ZOOM) {
       pen.stroke(color, pen.zoom > STREET_ZOOM ? 1.5 : 1);
     }
@@ -31,23 +31,21 @@ export const drawPools = (pen: Pen, outlines: Outline[]) =>
 
 /** Dark lines for the plain map, on a pale edge for the aerial one. */
 export const drawBoundaries = (pen: Pen, plots: PlotShape[]) => {
-  const outlines = plots.map(({outline}) => pen.ringsOf(outline));
-  const strokeAll = (color: string, width: number) => {
-    for (const rings of outlines) {
-      pen.trace(rings);
-      pen.stroke(color, width);
-    }
-  };
-
-  if (pen.zoom < STREET_ZOOM) {
-    // Lines over a pixel wide cost twice as much, so the pale one is shifted instead.
-    pen.context.translate(0.7, 0.7);
-    strokeAll(faded(BRAND_COLORS.surface, 0.4), 1);
-    pen.context.resetTransform();
-    strokeAll(faded(MAP_COLORS.boundary, pen.zoom === 16 ? 0.5 : 0.32), 1);
+  const rings = plots.flatMap(({outline}) => pen.ringsOf(outline));
+  if (pen.zoom >= STREET_ZOOM) {
+    const width = Math.min(2.4, 1.2 + (pen.zoom - STREET_ZOOM) * 0.4);
+    pen.trace(rings);
+    // A faint tint tells plots from streets.
+    pen.fill(faded(MAP_COLORS.building, 0.08));
+    pen.stroke(faded(BRAND_COLORS.surface, 0.62), width + 2.2);
+    pen.stroke(faded(MAP_COLORS.boundary, 0.9), width);
     return;
   }
-  const width = Math.min(2.5, 1 + (pen.zoom - STREET_ZOOM) / 2);
-  strokeAll(faded(BRAND_COLORS.surface, 0.45), width + 2);
-  strokeAll(faded(MAP_COLORS.boundary, 0.85), width);
+  // Lines over a pixel wide cost many times more, so the pale one is shifted instead.
+  pen.context.translate(0.7, 0.7);
+  pen.trace(rings);
+  pen.stroke(faded(BRAND_COLORS.surface, 0.4), 1);
+  pen.context.resetTransform();
+  pen.trace(rings);
+  pen.stroke(faded(MAP_COLORS.boundary, pen.zoom === 16 ? 0.5 : 0.32), 1);
 };

@@ -3,6 +3,7 @@ import {milliseconds} from 'date-fns/milliseconds';
 import type {Services} from '../services';
 import {LAST_RISK_MAP_ZOOM, type RiskTheme} from '../sources/riskMaps';
 import type drawRiskTile from './drawRiskTile';
+import type {DrawingQueue} from './drawingQueue';
 
 const DRAW = new URL('./drawRiskTile.ts', import.meta.url);
 const MAX_AGE_MS = milliseconds({days: 30});
@@ -17,7 +18,10 @@ const sourceOf = ({z, x, y}: Tile): Tile => {
   };
 };
 
-export const createRiskTiles = ({cache, sources, workers}: Services) => {
+export const createRiskTiles = (
+  {cache, sources, workers}: Services,
+  inTurn: DrawingQueue,
+) => {
   const relayed = cache.images('riskMaps', MAX_AGE_MS);
   const drawn = cache.images('riskTiles', MAX_AGE_MS);
 
@@ -33,8 +37,8 @@ export const createRiskTiles = ({cache, sources, workers}: Services) => {
     const order = {tile, source, clay: clay.value, flood: flood.value};
     const {value} = await drawn(
       `${tile.z}/${tile.x}/${tile.y}@${+clay.fetchedAt},${+flood.fetchedAt}`,
-      async () =>
-        Buffer.from(await workers.run<typeof drawRiskTile>(DRAW, order)),
+      wanted =>
+        inTurn(() => workers.run<typeof drawRiskTile>(DRAW, order), wanted),
       signal,
     );
     return value;

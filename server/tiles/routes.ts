@@ -13,6 +13,7 @@ import {RATE_LIMITS} from '../http/rateLimits';
 import {whileConnected} from '../http/whileConnected';
 import type {Services} from '../services';
 import {createAtlasTiles} from './atlasTiles';
+import {createDrawingQueue} from './drawingQueue';
 import {requestParts, revisionsOf, stateOf} from './readiness';
 import {createRiskTiles} from './riskTiles';
 
@@ -31,8 +32,9 @@ const sendPng = (reply: FastifyReply, png: Buffer, mayBeKept: boolean) =>
     .send(png);
 
 export const tileRoutes = (app: Api, services: Services) => {
-  const atlasTile = createAtlasTiles(services);
-  const riskTile = createRiskTiles(services);
+  const inTurn = createDrawingQueue(services.workers.threads);
+  const atlasTile = createAtlasTiles(services, inTurn);
+  const riskTile = createRiskTiles(services, inTurn);
 
   app.get(
     '/tiles/:layers/:z/:x/:y.png',
