@@ -33,7 +33,7 @@ export type DevContext = {
   clock: MovableClock;
 };
 
-const roadFilesIn = (dataDir: string) => {
+export const roadFilesIn = (dataDir: string) => {
   const folder = join(dataDir, 'roads');
   return (existsSync(folder) ? readdirSync(folder) : [])
     .filter(name => /\.osm(\.pbf)?$/.test(name))

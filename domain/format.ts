@@ -6,7 +6,7 @@ import type {Language} from './language';
 
 const NBSP = '\u00a0';
 
-const createFormat = (tag: string, locale: typeof fr) => {
+const createFormat = (tag: string, locale: typeof fr, firstDay: string) => {
   const whole = new Intl.NumberFormat(tag, {maximumFractionDigits: 0});
   const decimal = new Intl.NumberFormat(tag, {maximumFractionDigits: 1});
   const percent = new Intl.NumberFormat(tag, {style: 'percent'});
@@ -17,7 +17,7 @@ const createFormat = (tag: string, locale: typeof fr) => {
     maximumFractionDigits: 0,
   });
   const dateAs = (pattern: string) => (iso: string) =>
-    format(parseISO(iso), pattern, {locale});
+    format(parseISO(iso), pattern, {locale}).replace(/^1 /, `${firstDay} `);
   // Hermes's unit style is unreliable on Android, so units are appended.
   const quantity = (value: number, unit: string) =>
     `${decimal.format(value)}${NBSP}${unit}`;
@@ -45,6 +45,6 @@ const createFormat = (tag: string, locale: typeof fr) => {
 export type Format = ReturnType<typeof createFormat>;
 
 export const FORMATS: Record<Language, Format> = {
-  fr: createFormat('fr-FR', fr),
-  en: createFormat('en-GB', enGB),
+  fr: createFormat('fr-FR', fr, '1er'),
+  en: createFormat('en-GB', enGB, '1'),
 };

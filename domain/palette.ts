@@ -14,6 +14,13 @@ export const BRAND_COLORS = {
   surface: '#FFFFFF',
 } as const;
 
+export const MEANING_COLORS = {
+  danger: '#B3261E',
+  dangerSoft: '#FCECEA',
+  warning: '#7A4E00',
+  warningSoft: '#FFF3D6',
+} as const;
+
 export type Swatch = {fill: string; text: string};
 const light = (fill: string): Swatch => ({fill, text: '#000000'});
 const dark = (fill: string): Swatch => ({fill, text: '#FFFFFF'});

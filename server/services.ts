@@ -5,6 +5,7 @@ import type {Mailer} from './accounts/mailer';
 import {openAtlas} from './atlas/openAtlas';
 import {openCache} from './cache/openCache';
 import type {PageFetcher} from './listings/pageFetcher';
+import {createTownLookup} from './places/townLookup';
 import type {StoreVerifiers} from './purchases/storeVerifiers';
 import type {Log, Runtime} from './runtime';
 import {openSales} from './sales/openSales';
@@ -48,6 +49,7 @@ export const openServices = async (options: ServerOptions, log: Log) => {
   return {
     ...stores,
     sheets: createSheets(stores),
+    towns: createTownLookup(atlas),
     close: async () => {
       await workers.close();
       await Promise.all(

@@ -1,4 +1,4 @@
-import type {PlacesQuery} from '@lopin/domain/places';
+import {isOnMap, type PlacesQuery} from '@lopin/domain/places';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFailureText} from '../i18n/useFailureText';
@@ -26,7 +26,7 @@ export const usePlaceSuggestions = (
     {skip: !q, refetchOnMountOrArgChange: true},
   );
   const isSearching = !!typed && (isFetching || q !== typed);
-  const places = (typed && q && !error && data?.items) || [];
+  const places = (typed && q && !error && data?.items.filter(isOnMap)) || [];
 
   const explain = () => {
     if (error) {

@@ -1,14 +1,11 @@
-import {BRAND_COLORS} from '@lopin/domain/palette';
+import {BRAND_COLORS, MEANING_COLORS} from '@lopin/domain/palette';
 import type {TextStyle} from 'react-native';
 
 export const colors = {
   ...BRAND_COLORS,
+  ...MEANING_COLORS,
   border: '#8F8A85',
   backdrop: '#1B1A19',
-  danger: '#B3261E',
-  dangerSoft: '#FCECEA',
-  warning: '#7A4E00',
-  warningSoft: '#FFF3D6',
   success: '#1E6B3E',
   successSoft: '#E6F4EA',
   info: '#1F55B0',

@@ -24,6 +24,7 @@ const decodedUrl = ({url}: FastifyRequest) =>
 /** The ways in which a provider fails, and a record of the calls that it gets. */
 export const createFaults = () => {
   let active: Fault[] = [];
+  let held: {source: SourceName; release: () => void}[] = [];
   const calls: {source: SourceName; url: string; at: number}[] = [];
 
   const take = (source: SourceName, url: string) => {
@@ -47,7 +48,10 @@ export const createFaults = () => {
       const fault = take(source, url);
       switch (fault?.kind) {
         case 'slow':
-          await sleep(fault.delayMs ?? DEFAULT_DELAY_MS, null, {ref: false});
+          await Promise.race([
+            sleep(fault.delayMs ?? DEFAULT_DELAY_MS, null, {ref: false}),
+            new Promise<void>(release => held.push({source, release})),
+          ]);
           break;
         case 'cutOff':
           toCut.add(request);
@@ -87,8 +91,13 @@ export const createFaults = () => {
     add: (fault: Fault) => {
       active.unshift({...fault});
     },
+    /** Also lets go the calls that a slow source is holding. */
     clear: (source?: SourceName) => {
-      active = active.filter(fault => source && fault.source !== source);
+      const stays = (entry: {source: SourceName}) =>
+        source && entry.source !== source;
+      held.filter(call => !stays(call)).forEach(call => call.release());
+      held = held.filter(stays);
+      active = active.filter(stays);
     },
   };
 };

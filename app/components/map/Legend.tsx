@@ -9,9 +9,11 @@ import Text from '../../ui/Text';
 
 const COLORS = {...MAP_COLORS, ...ZONE_COLORS};
 
+const CLAY_SHADES = ['clayLow', 'clayMedium', 'clayHigh'] as const;
+
 const ENTRIES = {
   registry: ['boundary', 'building', 'pool'],
-  risks: ['flood', 'clayLow', 'clayMedium', 'clayHigh'],
+  risks: ['flood', 'clay'],
   planning: [...ZONE_TYPES, 'other'],
 } as const;
 
@@ -40,14 +42,21 @@ const Legend = ({layer}: Props) => {
     <View style={styles.entries}>
       {ENTRIES[layer].map(entry => (
         <View key={entry} style={styles.entry}>
-          <View
-            style={[
-              styles.swatch,
-              entry === 'boundary' && styles.line,
-              {backgroundColor: COLORS[entry]},
-            ]}
-          />
-          <Text variant="caption">{t(`legend.${entry}`)}</Text>
+          <View style={styles.ladder}>
+            {(entry === 'clay' ? CLAY_SHADES : [entry]).map(shade => (
+              <View
+                key={shade}
+                style={[
+                  styles.swatch,
+                  shade === 'boundary' && styles.line,
+                  {backgroundColor: COLORS[shade]},
+                ]}
+              />
+            ))}
+          </View>
+          <Text variant="caption" style={styles.label}>
+            {t(`legend.${entry}`)}
+          </Text>
         </View>
       ))}
     </View>
@@ -63,8 +72,9 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: 6,
   },
-  entry: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  entry: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6},
   swatch: {width: 14, height: 14, borderRadius: 3},
+  label: {flexShrink: 1},
   line: {height: 2},
 });
 
