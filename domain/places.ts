@@ -14,7 +14,7 @@ export const placesQuerySchema = z.object({
 });
 export type PlacesQuery = z.infer<typeof placesQuerySchema>;
 
-export const placeSchema = z.object({
+const placeSchema = z.object({
   kind: placeKindSchema,
   label: z.string(),
   /** What tells namesakes apart: a department, or a plot's municipality. */
@@ -28,8 +28,15 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+/** A municipality has no point when the boundaries lack it, or are not loaded yet. */
+const suggestionSchema = placeSchema.extend({point: pointSchema.nullable()});
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
+export const isOnMap = (place: Suggestion): place is Place =>
+  place.point !== null;
+
 export const placesSchema = z.object({
-  items: z.array(placeSchema),
+  items: z.array(suggestionSchema),
   /** Why something that the user may expect is not among the items. */
   notice: z
     .enum(['refNotOnPlan', 'registryUnavailable', 'geocoderUnavailable'])

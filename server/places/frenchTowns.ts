@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
+import {departmentOf} from '@lopin/domain/commune';
 
 export type Town = {
   code: string;
@@ -48,7 +49,10 @@ export const readFrenchTowns = (): Town[] => {
       name: commune.nom.replace(' Arrondissement', ''),
       postcodes: commune.codesPostaux ?? [],
       population: commune.population ?? 0,
-      former: commune.anciensCodes?.map(code => ({code})) ?? [],
+      // The suburbs' codes from the old Seine department are now postcodes of Paris.
+      former: (commune.anciensCodes ?? [])
+        .filter(code => departmentOf(code) === departmentOf(commune.code))
+        .map(code => ({code})),
     });
   }
   for (const {chefLieu, code, nom} of communes) {

@@ -139,7 +139,10 @@ export const geocoderProvider =
           {
             type: 'municipality',
             row: town.first,
-            score: scoreOf(query, town.words, [town.first.code_postal]),
+            score:
+              query.q === town.first.code_postal
+                ? BEST_SCORE
+                : scoreOf(query, town.words, [town.first.code_postal]),
           },
           ...book.streetsOf(town).map(street => hitIn(street, town, query)),
         ])
