@@ -36,6 +36,10 @@ const readFlags = () => {
 
 /** One folder for each data set, so that sample and real data never mix. */
 const stateDirFor = (dataDir: string | null) => {
+  // The sample town's state is removed with it, when its dates grow old.
+  if (dataDir?.startsWith(SCRATCH_DIR)) {
+    return `${dataDir}-dev-state`;
+  }
   const name = dataDir
     ? `${basename(dataDir)}-${createHash('sha1').update(dataDir).digest('hex').slice(0, 8)}`
     : 'live';

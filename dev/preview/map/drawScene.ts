@@ -1,4 +1,4 @@
-import {polygonsOf} from '@lopin/domain/geo';
+import {polygonsOf, type Position} from '@lopin/domain/geo';
 import {select} from 'd3-selection';
 import {tile} from 'd3-tile';
 import type {ZoomTransform} from 'd3-zoom';
@@ -8,11 +8,13 @@ import {toScreen, type Size} from './camera';
 
 export type Scene = {tiles: TileLayer[]; shapes: MapShape[]};
 
+const WORLD_CENTRE: Position = [0.5, 0.5];
+
 const imagesOf = (layer: TileLayer, camera: ZoomTransform, size: Size) => {
   const grid = tile()
     .size(size)
     .scale(camera.k)
-    .translate([camera.x, camera.y])();
+    .translate(camera.apply(WORLD_CENTRE))();
   const edge = (index: number, axis: 0 | 1) =>
     Math.round((index + grid.translate[axis]) * grid.scale);
   return grid
