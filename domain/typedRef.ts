@@ -20,6 +20,9 @@ const LABELS =
 const LEADING_LINK =
   /^(?:sise? |situee? )?(?:(?:sur la )?commune(?: de| d)?|a|in) /;
 
+// Rue, Placé, Cours and Chemin are municipalities, but "rue du 8" is the start of a street.
+const STREET_OF_A_DATE = /\b(?:rue|place|cours|chemin) du \d/;
+
 /** Prefix, section and number. Sections are numbers in Alsace and Moselle. */
 const SHORT_FORMS = [
   /^(?:(\d{3}) ?)?(0[a-z]|[a-z]{1,2}) ?(?:no? ?)?(\d{1,4})\b/,
@@ -45,6 +48,9 @@ export const readTypedRefs = (text: string): TypedRef[] => {
   const [, code, ...parts] = FULL_REF.exec(plain) ?? [];
   if (code) {
     return [toRef(code, parts)];
+  }
+  if (STREET_OF_A_DATE.test(plain)) {
+    return [];
   }
   const words = plain.replace(GLUED_CODE, '$1 ').trim().split(' ');
   return words.flatMap((_, start) => {

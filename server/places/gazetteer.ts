@@ -19,6 +19,10 @@ const inDepartment =
   ({town}: TownMatch) =>
     departmentOf(town.code) === department;
 
+/** Otherwise "mar" would offer nothing but parts of Marseille. */
+const isUnnamedArrondissement = (key: string, typed: string) =>
+  /\d$/.test(key) && typed.length < key.lastIndexOf(' ');
+
 const eachTownOnce = (matches: TownMatch[]): TownMatch[] => {
   const seen = new Set<Town>();
   return matches.filter(({town}) => !seen.has(town) && seen.add(town));
@@ -34,7 +38,7 @@ const createIndex = () => {
   };
 };
 
-/** Finds municipalities by name, postcode or code. It takes a third of a second to build. */
+/** Finds municipalities by name, postcode or code. Costly to build, so build it once. */
 export const createGazetteer = () => {
   const departmentNames = readDepartmentNames();
   const towns = new Map<string, Town>();
@@ -145,7 +149,7 @@ export const createGazetteer = () => {
       const [starting, containing]: [TownMatch[], TownMatch[]] = [[], []];
       for (const {key, match} of start.trim() ? names : []) {
         const at = key.indexOf(start);
-        if (at >= 0) {
+        if (at >= 0 && !isUnnamedArrondissement(key, start)) {
           (at === 0 ? starting : containing).push(match);
         }
       }

@@ -3,6 +3,7 @@ import {departmentOf, registryCodesOf} from '@lopin/domain/commune';
 import type {Plot} from '@lopin/domain/plot';
 import type {TypedRef} from '@lopin/domain/typedRef';
 import type {Atlas} from '../atlas/openAtlas';
+import type {Priority} from '../atlas/parts';
 import {ApiError} from '../http/ApiError';
 import type {TownMatch} from './gazetteer';
 
@@ -11,6 +12,8 @@ export type PlotQuery = Omit<TypedRef, 'place'> & {communeCode: string};
 
 const DEPARTMENTS_WITH_NUMBERED_SECTIONS = ['57', '67', '68'];
 const NO_PREFIX = '000';
+// "Paris AO 18" loads twenty arrondissements, which must not hold up others' taps.
+const MAX_URGENT_LOADS = 3;
 
 /** Elsewhere, "Paris 18 12" is the start of an address rather than section 18. */
 const isPlausible = ({communeCode, prefix, section}: PlotQuery) =>
@@ -33,13 +36,17 @@ export const plotQueriesIn = (
     );
 };
 
-const plotsOf = async (atlas: Atlas, query: PlotQuery): Promise<Plot[]> => {
+const plotsOf = async (
+  atlas: Atlas,
+  query: PlotQuery,
+  priority: Priority,
+): Promise<Plot[]> => {
   const {communeCode, prefix, section, number} = query;
   await atlas.ensureMunicipalities();
   if (!atlas.municipality(communeCode)) {
     return [];
   }
-  await atlas.ensure(communeCode, ['plots'], 'tap');
+  await atlas.ensure(communeCode, ['plots'], priority);
   return atlas
     .refsNumbered(communeCode, section, number)
     .filter(ref => prefix === undefined || splitRef(ref).prefix === prefix)
@@ -48,10 +55,11 @@ const plotsOf = async (atlas: Atlas, query: PlotQuery): Promise<Plot[]> => {
 
 /** The plots that exist. With a `failure`, a municipality could not be searched. */
 export const findPlotsByRef = async (atlas: Atlas, queries: PlotQuery[]) => {
+  const priority = queries.length > MAX_URGENT_LOADS ? 'area' : 'tap';
   let failure: ApiError | undefined;
   const found = await Promise.all(
     queries.map(query =>
-      plotsOf(atlas, query).catch(error => {
+      plotsOf(atlas, query, priority).catch(error => {
         if (!(error instanceof ApiError)) {
           throw error;
         }

@@ -5,7 +5,8 @@ import {suggestPlots} from './suggestPlots';
 import {suggestTowns} from './suggestTowns';
 
 /** How long the geocoder may take: briefly, when there is already something to show. */
-const PATIENCE_MS = {withTowns: 600, withNothing: 5000};
+const PATIENCE_MS = {withAnswer: 600, withNothing: 5000};
+const WORD = /\p{L}{3}/u;
 
 /** A reference settles the search; otherwise municipalities come before addresses. */
 export const suggestPlaces = async (
@@ -21,23 +22,29 @@ export const suggestPlaces = async (
   const near = lat === undefined || lon === undefined ? undefined : {lat, lon};
   const wants = (wanted: typeof kind) => (kind ?? wanted) === wanted;
 
-  const plots = wants('plot') && (await suggestPlots(directory, text, near));
-  if (plots || kind === 'plot') {
-    return plots || {items: []};
+  const plots = wants('plot')
+    ? await suggestPlots(directory, text, near)
+    : null;
+  // "RN 7 Lyon" is no plot on the plan, but its words may still be an address.
+  if (
+    kind === 'plot' ||
+    (plots && (plots.items.length > 0 || !WORD.test(text)))
+  ) {
+    return plots ?? {items: []};
   }
   const towns = wants('municipality') ? suggestTowns(directory, text) : [];
-  const hasTowns = towns.length > 0;
-  if (hasTowns && !wants('address')) {
+  if (towns.length > 0 && !wants('address')) {
     return {items: towns};
   }
 
+  const hasAnswer = towns.length > 0 || plots !== null;
   const {items, notice} = await suggestAddresses(
     directory,
     {text, near, type: wants('address') ? undefined : 'municipality'},
-    {signal, patienceMs: PATIENCE_MS[hasTowns ? 'withTowns' : 'withNothing']},
+    {signal, patienceMs: PATIENCE_MS[hasAnswer ? 'withAnswer' : 'withNothing']},
   );
   const geocoded = items.filter(
-    item => wants(item.kind) && !(hasTowns && item.kind === 'municipality'),
+    item => wants(item.kind) && !(hasAnswer && item.kind === 'municipality'),
   );
-  return {items: [...towns, ...geocoded], notice};
+  return {items: [...towns, ...geocoded], notice: plots?.notice ?? notice};
 };

@@ -16,13 +16,31 @@ const toPlace = ({cadastralRef, communeCode, ...plot}: Plot): Place => ({
   cadastralRef,
 });
 
+const MAX_GUESSES = 3;
+
+/** The municipality on screen for "AO 18" alone, and Juvisy-sur-Orge for "Juvisy". */
+const guessTowns = (
+  {atlas, gazetteer}: Directory,
+  place: string,
+  near?: Point,
+): TownMatch[] => {
+  if (!place) {
+    const [onScreen] = near ? atlas.municipalitiesNear(near) : [];
+    const town = onScreen && gazetteer.town(onScreen.code);
+    return town ? [{town}] : [];
+  }
+  const longer = gazetteer.complete(place);
+  return longer.length <= MAX_GUESSES ? longer : [];
+};
+
 /** The plots that a text refers to; null when it is no reference. */
 export const suggestPlots = async (
   {atlas, gazetteer}: Directory,
   text: string,
   near?: Point,
 ): Promise<Places | null> => {
-  const readings = readTypedRefs(text);
+  // "Saint-Lô 50" is a town and its department.
+  const readings = gazetteer.find(text).length > 0 ? [] : readTypedRefs(text);
   const queriesWhere = (townsOf: (place: string) => TownMatch[]) =>
     readings.flatMap(reading =>
       townsOf(reading.place).flatMap(match => plotQueriesIn(match, reading)),
@@ -42,14 +60,9 @@ export const suggestPlots = async (
     return {items: [], notice: 'refNotOnPlan'};
   }
 
-  // "AO 18" alone is looked for in the municipality on screen.
-  const {plots} = await findPlotsByRef(
-    atlas,
-    queriesWhere(place =>
-      near && !place
-        ? gazetteer.find(atlas.municipalitiesNear(near)[0]?.code ?? '')
-        : [],
-    ),
+  const guesses = queriesWhere(place =>
+    guessTowns({atlas, gazetteer}, place, near),
   );
+  const {plots} = await findPlotsByRef(atlas, guesses);
   return plots.length > 0 ? {items: plots.map(toPlace)} : null;
 };

@@ -30,6 +30,7 @@ const PLOTS: [string[], string[]][] = [
     ['910270000A0251'],
     [
       'Athis Mons A 251',
+      'Athis-M. A 251',
       'section A numéro 251, ATHIS-MONS',
       'A 251 à Athis-Mons (91)',
       'Commune d’Athis-Mons, section A n°251',
@@ -135,7 +136,11 @@ describe('the search bar', () => {
     }
   });
 
-  it('does not say so when the registry is down', async () => {
+  it('does not take the start of a street for a reference', async () => {
+    assert.equal((await search('rue du 8')).notice, undefined);
+  });
+
+  it('does not call a reference unknown when the registry is down', async () => {
     stack.faults.add({source: 'cadastre', kind: 'html'});
     assert.deepEqual(await search(refOf(1, UNLOADED)), {
       items: [],
@@ -148,6 +153,7 @@ describe('the search bar', () => {
     ['94038', 'l’hay les roses', 'Hay-les-Roses', 'lhay les roses'],
     ['97411', 'Saint-Denis 974', 'saint denis (Réunion)', '97400 St Denis'],
     ['75056', 'paris'],
+    ['50502', 'Saint-Lô 50'],
     ['69383', 'lyon 3ème', 'Lyon 69003'],
     ['33063', '33075 Bordeaux Cedex'],
     ['69114', 'Jarnioux'],
