@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before} from 'node:test';
-import {toPosition, type Point} from '@lopin/domain/geo';
-import {toWorld} from '@lopin/domain/mercator';
+import type {Point} from '@lopin/domain/geo';
 import type {Browser, Page} from 'playwright-core';
 import {launchChromium} from '../../dev/launchChromium';
+import {pixelOf} from '../../dev/pixelOf';
 import type {PhoneEvent, PhoneState} from '../../dev/preview/remote';
 import {serveBuiltPreview} from '../../dev/servePreview';
 import {eventually, startTestStack, type TestStack} from './stack';
@@ -48,19 +48,19 @@ const drive = (page: Page, stack: TestStack) => {
     /** The addresses that the app asked the phone to open; none is really opened. */
     openedUrls: () => page.evaluate<string[]>('window.openedUrls'),
     tapMap: async (point: Point) => {
-      const [x, y] = toWorld(toPosition(point));
       const position = await eventually(async () => {
-        const {bounds, zoom} = await viewport();
-        const [left, top] = toWorld([bounds.west, bounds.north]);
-        const [right, bottom] = toWorld([bounds.east, bounds.south]);
+        const shown = await viewport();
+        const {west, south, east, north} = shown.bounds;
+        const {lat, lon} = point;
         assert.ok(
-          zoom > 10 && x > left && x < right && y > top && y < bottom,
+          shown.zoom > 10 &&
+            lon > west &&
+            lon < east &&
+            lat > south &&
+            lat < north,
           'the map does not show this point',
         );
-        return {
-          x: (x - left) * 256 * 2 ** zoom,
-          y: (y - top) * 256 * 2 ** zoom,
-        };
+        return pixelOf(point, shown);
       }, 20_000);
       await map().click({position});
     },
