@@ -1,4 +1,5 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {X509Certificate} from 'node:crypto';
+import {readFileSync} from 'node:fs';
 import type {Store} from '@lopin/domain/products';
 import {z} from 'zod';
 import {systemClock} from '../runtime';
@@ -8,22 +9,36 @@ import type {StoreVerifier} from './StoreVerifier';
 /** A store that is left out refuses its receipts. */
 export type StoreVerifiers = Partial<Record<Store, StoreVerifier>>;
 
-const fileSchema = z
-  .string()
-  .trim()
-  .refine(existsSync, 'names a file that does not exist')
-  .transform(path => readFileSync(path));
+const fileHolding = <Content>(what: string, read: (bytes: Buffer) => Content) =>
+  z.string().transform((path, context) => {
+    try {
+      return read(readFileSync(path.trim()));
+    } catch {
+      context.addIssue(`${path} cannot be read as ${what}`);
+      return z.NEVER;
+    }
+  });
+
+const certificateFile = fileHolding(
+  'a certificate',
+  bytes => new X509Certificate(bytes).raw,
+);
+const keyFile = fileHolding('a service account’s JSON key', bytes =>
+  z
+    .object({client_email: z.string(), private_key: z.string()})
+    .parse(JSON.parse(bytes.toString())),
+);
 
 const appleSettingsSchema = z.object({
   LOPIN_APPLE_APP_ID: z.string().regex(/^\d+$/, 'must be a number'),
   LOPIN_APPLE_ROOT_CERTIFICATES: z
     .string()
     .transform(paths => paths.split(','))
-    .pipe(z.array(fileSchema)),
+    .pipe(z.array(certificateFile)),
 });
 
 const googleSettingsSchema = z.object({
-  LOPIN_GOOGLE_KEY_FILE: fileSchema,
+  LOPIN_GOOGLE_KEY_FILE: keyFile,
   LOPIN_GOOGLE_PUSH_AUDIENCE: z.string(),
   LOPIN_GOOGLE_PUSH_ACCOUNT: z.email(),
 });
@@ -53,7 +68,7 @@ export const createStoreVerifiers = async (): Promise<StoreVerifiers> => {
     const {connectToGoogle, createGoogleVerifier} =
       await import('./googleVerifier');
     verifiers.google = createGoogleVerifier({
-      ...connectToGoogle(JSON.parse(google.LOPIN_GOOGLE_KEY_FILE.toString())),
+      ...connectToGoogle(google.LOPIN_GOOGLE_KEY_FILE),
       push: {
         audience: google.LOPIN_GOOGLE_PUSH_AUDIENCE,
         account: google.LOPIN_GOOGLE_PUSH_ACCOUNT,
