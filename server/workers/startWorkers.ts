@@ -32,7 +32,8 @@ export const startWorkers = ({stateDir, log}: Runtime) => {
       }
       return pool.run(input, {filename: file.href});
     },
-    close: () => pool.destroy(),
+    // Drops queued tasks but lets running ones end: a thread killed mid-query can abort the process.
+    close: () => pool.close({force: true}),
   };
 };
 
