@@ -1,4 +1,9 @@
-import {RATINGS, type EnergyCert, type EnergyData} from '../energy';
+import {
+  RATINGS,
+  type EnergyCert,
+  type EnergyData,
+  type Rating,
+} from '../energy';
 import {FORMATS} from '../format';
 import type {Language} from '../language';
 import {certificateUrl} from '../links';
@@ -18,10 +23,10 @@ const figuresOf = (certificate: EnergyCert, language: Language) => {
   const text = ENERGY_TEXT[language];
   const figure = (value: number | null, unit: string) =>
     value === null ? undefined : FORMATS[language].quantity(value, unit);
-  return {
-    energy: figure(certificate.consumptionKwhM2Year, text.consumptionUnit),
-    ghg: figure(certificate.emissionsKgCo2M2Year, text.emissionsUnit),
-  };
+  return joined(
+    figure(certificate.consumptionKwhM2Year, text.consumptionUnit),
+    figure(certificate.emissionsKgCo2M2Year, text.emissionsUnit),
+  );
 };
 
 export const wordCertificate = (
@@ -33,24 +38,25 @@ export const wordCertificate = (
   const {id, dwellingType, livingAreaM2, heatingEnergy, yearlyCostEur} =
     certificate;
   const figures = figuresOf(certificate, language);
+  const issued = text.issued(shortDate(certificate.issuedAt));
+  const doubt = certificate.linkMethod === 'nearest' && text.approximate;
   return {
     title: joined(
       dwellingType ? text.dwellings[dwellingType] : text.home,
       !!livingAreaM2 && area(livingAreaM2),
     ),
     lines: present(
-      joined(figures.energy, figures.ghg),
+      figures,
       joined(
         heatingEnergy && text.heating[heatingEnergy],
         !!yearlyCostEur && text.yearlyCost(euros(yearlyCostEur)),
       ),
-      text.validity(
-        shortDate(certificate.issuedAt),
-        shortDate(certificate.expiresAt),
-      ),
+      joined(issued, text.validTo(shortDate(certificate.expiresAt))),
       certificate.address,
-      certificate.linkMethod === 'nearest' && text.approximate,
+      doubt,
     ),
+    /** For one certificate among many. */
+    briefLines: present(figures, issued, doubt),
     link: {label: text.certificate(id), url: certificateUrl(id)},
   };
 };
@@ -66,15 +72,24 @@ export const wordEnergy = ({items}: EnergyData, language: Language) => {
   const isSpread = items.length > 1;
   return {
     intro: isSpread && text.spread(FORMATS[language].number(items.length)),
-    ladders: SCALES.map(({scale, field, swatches}) => ({
-      title: text.scales[scale],
-      isSpread,
-      steps: RATINGS.map(rating => ({
-        rating,
-        swatch: swatches[rating],
-        count: items.filter(item => item[field] === rating).length,
-      })),
-    })),
+    ladders: SCALES.map(({scale, field, swatches}) => {
+      const countOf = (rating: Rating) =>
+        items.filter(item => item[field] === rating).length;
+      const most = Math.max(1, ...RATINGS.map(countOf));
+      return {
+        title: text.scales[scale],
+        isSpread,
+        steps: RATINGS.map((rating, index) => ({
+          rating,
+          swatch: swatches[rating],
+          count: countOf(rating),
+          /** From 0 to 1: the official staircase for one certificate, a bar chart for several. */
+          length: isSpread
+            ? countOf(rating) / most
+            : (index + 1) / RATINGS.length,
+        })),
+      };
+    }),
     notes: present(
       items.some(mayRateBetter) && text.electricNote,
       items.some(({energyClass}) => energyClass >= 'E') && text.poorClassNote,

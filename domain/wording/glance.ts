@@ -3,7 +3,7 @@ import type {Language} from '../language';
 import type {Section, SectionData, Sections} from '../sheet';
 import {wordNoise} from './noise';
 import {joined, present, type Concern} from './parts';
-import {wordZone} from './planning';
+import {wordZones} from './planning';
 import {risksAtPlot, wordRisk} from './risks';
 import {wordSale} from './sales';
 import {ENERGY_TEXT} from './text/energy';
@@ -16,6 +16,8 @@ type Summary = {
   value: string;
   detail?: string;
   concern?: Concern;
+  /** `value` says why there is no finding. */
+  isUnknown?: boolean;
   /** The best energy class, then the worst when it differs. */
   ratings?: Rating[];
 };
@@ -63,7 +65,9 @@ const SUMMARIES: {
   planning: ({items}, language) => ({
     value: firstFew(items.map(({zoneCode}) => zoneCode)),
     detail: firstFew(
-      present(...new Set(items.map(zone => wordZone(zone, language).kindName))),
+      present(
+        ...new Set(wordZones({items}, language).map(zone => zone.kindName)),
+      ),
     ),
   }),
 
@@ -99,11 +103,12 @@ const summarise = <Name extends GlancedSection>(
 ): Summary => {
   const {states} = GLANCE_TEXT[language];
   if (status === 'loading' || status === 'unavailable') {
-    return {value: states[status]};
+    return {value: states[status], isUnknown: true};
   }
   return (
     (status === 'ok' && data && SUMMARIES[name](data, language)) || {
       value: reason ? states.notPublished : states.noData,
+      isUnknown: true,
     }
   );
 };

@@ -12,6 +12,18 @@ const deedArea = (areaM2: number) => {
   return `${digits.slice(0, -4)} ha ${digits.slice(-4, -2)} a ${digits.slice(-2)} ca`;
 };
 
+export const wordArea = (
+  {areaM2, areaIsMeasured}: Plot,
+  language: Language,
+): Fact => {
+  const text = IDENTITY_TEXT[language];
+  return {
+    label: areaIsMeasured ? text.measuredArea : text.registeredArea,
+    value: FORMATS[language].area(areaM2),
+    detail: deedArea(areaM2),
+  };
+};
+
 const wordAddress = ({addresses}: Plot, language: Language): Fact => {
   const text = IDENTITY_TEXT[language];
   const [first, ...others] = addresses ?? [];
@@ -36,11 +48,7 @@ export const wordIdentity = (plot: Plot, language: Language) => {
   return {
     reference: {label: text.reference, value: plot.cadastralRef},
     facts: present<Fact>(
-      {
-        label: plot.areaIsMeasured ? text.measuredArea : text.registeredArea,
-        value: format.area(areaM2),
-        detail: deedArea(areaM2),
-      },
+      wordArea(plot, language),
       wordAddress(plot, language),
       {
         label: text.municipality,

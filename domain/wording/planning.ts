@@ -1,7 +1,7 @@
 import {FORMATS} from '../format';
 import type {Language} from '../language';
 import {ZONE_COLORS} from '../palette';
-import type {PlanningZone} from '../planning';
+import type {PlanningData, PlanningZone} from '../planning';
 import {joined, linkTo, present} from './parts';
 import {IDENTITY_TEXT} from './text/identity';
 import {PLANNING_TEXT} from './text/planning';
@@ -21,7 +21,7 @@ const kindOf = ({documentType, sourceType, zoneType}: PlanningZone) => {
   return documentType === 'carte' ? CARTE_SECTORS.get(sourceType) : zoneType;
 };
 
-export const wordZone = (zone: PlanningZone, language: Language) => {
+const wordZone = (zone: PlanningZone, language: Language) => {
   const text = PLANNING_TEXT[language];
   const format = FORMATS[language];
   const kind = kindOf(zone);
@@ -45,4 +45,18 @@ export const wordZone = (zone: PlanningZone, language: Language) => {
     ),
     link: linkTo(text.regulation, zone.regulationUrl),
   };
+};
+
+export const wordZones = ({items}: PlanningData, language: Language) => {
+  // Running totals are rounded, so that 60.5% and 39.5% do not add up to 101%.
+  const percentUpTo = (end: number) =>
+    Math.round(
+      100 * items.slice(0, end).reduce((sum, {share}) => sum + share, 0),
+    );
+  return items.map((zone, index) =>
+    wordZone(
+      {...zone, share: (percentUpTo(index + 1) - percentUpTo(index)) / 100},
+      language,
+    ),
+  );
 };

@@ -1,6 +1,7 @@
 import {FORMATS} from '../format';
 import type {Language} from '../language';
-import type {Section, Source} from '../sheet';
+import type {Section, SectionName, Source} from '../sheet';
+import {present} from './parts';
 import {SECTION_TEXT} from './text/sections';
 
 export const wordSource = (source: Source, language: Language) => {
@@ -14,9 +15,17 @@ export const wordSource = (source: Source, language: Language) => {
 };
 
 /** For a source that answered with nothing; undefined for any other section. */
-export const wordAbsence = ({status, reason}: Section, language: Language) => {
+export const wordAbsence = (
+  name: SectionName,
+  {status, reason}: Section,
+  language: Language,
+) => {
   const text = SECTION_TEXT[language];
+  const hints: Partial<Record<SectionName, string>> = text.whenEmpty;
   return status === 'empty' || status === 'notCovered'
-    ? {title: text.noData, lines: reason ? [text.reasons[reason]] : []}
+    ? {
+        title: text.noData,
+        lines: present(reason ? text.reasons[reason] : hints[name]),
+      }
     : undefined;
 };

@@ -4,14 +4,46 @@ import {wordGlance, type Glance} from '@lopin/domain/wording/glance';
 import {present} from '@lopin/domain/wording/parts';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useLanguage} from '../../i18n/useLanguage';
 import {fonts, radius, space, tones} from '../../styles/tokens';
 import Tap from '../../ui/Tap';
 import Text from '../../ui/Text';
 
-const renderValue = ({value, ratings, concern = 'neutral'}: Glance) =>
-  ratings ? (
+/** In points at the default text size: three chips, then two, fit a 320-point screen. */
+const MIN_WIDTHS = {
+  sales: 100,
+  energy: 84,
+  planning: 92,
+  risks: 170,
+  noise: 96,
+};
+// A price in millions must not break across lines.
+const LONG_PRICE = {characters: 10, width: 130};
+
+const minWidthOf = ({section, value, isUnknown}: Glance) =>
+  section === 'sales' && !isUnknown && value.length >= LONG_PRICE.characters
+    ? LONG_PRICE.width
+    : MIN_WIDTHS[section];
+
+const renderValue = ({
+  value,
+  ratings,
+  isUnknown,
+  concern = 'neutral',
+}: Glance) => {
+  if (!ratings) {
+    return isUnknown ? (
+      <Text variant="caption" style={styles.unknown}>
+        {value}
+      </Text>
+    ) : (
+      <Text variant="label" color={tones[concern].color} style={styles.value}>
+        {value}
+      </Text>
+    );
+  }
+  return (
     <View style={styles.ratings}>
       {ratings.map((rating, index) => {
         const {fill, text} = ENERGY_COLORS[rating];
@@ -27,17 +59,15 @@ const renderValue = ({value, ratings, concern = 'neutral'}: Glance) =>
         );
       })}
     </View>
-  ) : (
-    <Text variant="label" color={tones[concern].color} style={styles.value}>
-      {value}
-    </Text>
   );
+};
 
 type Props = {sections: Sections; onJump: (name: SectionName) => void};
 
 /** Five chips that keep their place while their sections load. */
 const GlanceChips = ({sections, onJump}: Props) => {
   const {t} = useTranslation('sheet');
+  const {fontScale} = useWindowDimensions();
   const glances = wordGlance(sections, useLanguage());
   return (
     <View role="navigation" aria-label={t('glance')} style={styles.chips}>
@@ -49,7 +79,13 @@ const GlanceChips = ({sections, onJump}: Props) => {
             key={section}
             aria-label={present(label, value, detail).join(', ')}
             onPress={() => onJump(section)}
-            style={[styles.chip, styles[section], {backgroundColor: ground}]}>
+            style={[
+              styles.chip,
+              {
+                backgroundColor: ground,
+                flexBasis: minWidthOf(glance) * fontScale,
+              },
+            ]}>
             <Text variant="caption" color="muted">
               {label}
             </Text>
@@ -71,15 +107,11 @@ const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
     minHeight: 68,
-    paddingHorizontal: space.sm + 2,
+    paddingHorizontal: space.sm,
     paddingVertical: space.sm,
     borderRadius: radius.card,
   },
-  sales: {flexBasis: 118},
-  energy: {flexBasis: 104},
-  planning: {flexBasis: 104},
-  risks: {flexBasis: 170},
-  noise: {flexBasis: 104},
+  unknown: {marginTop: 2},
   value: {fontFamily: fonts.semibold},
   ratings: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   rating: {

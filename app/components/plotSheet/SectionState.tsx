@@ -24,7 +24,7 @@ type Props = {
 const SectionState = ({name, section, trouble, onRetry}: Props) => {
   const {t} = useTranslation('sheet');
   const navigation = useAppNavigation();
-  const absence = wordAbsence(section, useLanguage());
+  const absence = wordAbsence(name, section, useLanguage());
 
   if (section.status === 'locked') {
     const feature = name === 'geohazard' ? name : 'planningDetail';

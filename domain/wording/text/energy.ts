@@ -4,7 +4,7 @@ const en = {
   scales: {energy: 'Energy use', ghg: 'Greenhouse gas'},
   consumptionUnit: 'kWh/m²/year',
   emissionsUnit: 'kg CO₂/m²/year',
-  certificates: countedEn('certificate'),
+  certificates: countedEn('rating'),
   spread: (count: string) =>
     `${count} current certificates on this plot, by class:`,
   dwellings: {house: 'House', flat: 'Flat', building: 'Whole building'},
@@ -18,7 +18,8 @@ const en = {
     other: 'Other heating',
   },
   yearlyCost: (cost: string) => `Estimated at ${cost} a year`,
-  validity: (from: string, to: string) => `Issued ${from}, valid to ${to}`,
+  issued: (date: string) => `Issued ${date}`,
+  validTo: (date: string) => `Valid to ${date}`,
   approximate: 'Approximate match: it may belong to a neighbouring plot.',
   certificate: (id: string) => `Certificate ${id}`,
   electricNote:
@@ -45,7 +46,8 @@ const fr: typeof en = {
     other: 'Autre chauffage',
   },
   yearlyCost: cost => `Coût estimé à ${cost} par an`,
-  validity: (from, to) => `Établi le ${from}, valable jusqu’au ${to}`,
+  issued: date => `Établi le ${date}`,
+  validTo: date => `Valable jusqu’au ${date}`,
   approximate:
     'Rattachement approximatif : il peut concerner une parcelle voisine.',
   certificate: id => `DPE n° ${id}`,

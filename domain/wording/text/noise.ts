@@ -1,6 +1,6 @@
 const en = {
   zone: (letter: string) => `Zone ${letter}`,
-  levels: {A: 'Very loud', B: 'Loud', C: 'Moderate', D: 'Lower'},
+  levels: {A: 'Very loud', B: 'Loud', C: 'Moderate', D: 'Mild'},
   meanings: {
     A: 'The loudest of the four zones. New housing is banned, with rare exceptions.',
     B: 'The second loudest of the four zones. New housing is banned, with rare exceptions.',
@@ -19,7 +19,7 @@ const en = {
 
 const fr: typeof en = {
   zone: letter => `Zone ${letter}`,
-  levels: {A: 'Très fort', B: 'Fort', C: 'Modéré', D: 'Plus faible'},
+  levels: {A: 'Très fort', B: 'Fort', C: 'Modéré', D: 'Faible'},
   meanings: {
     A: 'La plus bruyante des quatre zones. Les nouveaux logements sont interdits, sauf rares exceptions.',
     B: 'La deuxième plus bruyante des quatre zones. Les nouveaux logements sont interdits, sauf rares exceptions.',

@@ -34,11 +34,11 @@ const risksEn: Risks = {
     'A natural radioactive gas from the ground can build up indoors.',
   ],
   industry: [
-    'Industrial site',
+    'Industrial risk',
     'A regulated industrial or farming site lies nearby.',
   ],
   nuclear: [
-    'Nuclear site',
+    'Nuclear risk',
     'An accident at a nuclear site could affect the area.',
   ],
   pipeline: ['Pipeline', 'A gas, oil or chemical pipeline runs nearby.'],
@@ -98,11 +98,11 @@ const risksFr: Risks = {
     'Un gaz radioactif naturel venu du sol peut s’accumuler à l’intérieur.',
   ],
   industry: [
-    'Site industriel',
+    'Risque industriel',
     'Une installation industrielle ou agricole classée se trouve à proximité.',
   ],
   nuclear: [
-    'Site nucléaire',
+    'Risque nucléaire',
     'Un accident sur un site nucléaire pourrait toucher le secteur.',
   ],
   pipeline: [
@@ -152,7 +152,7 @@ const fr: typeof en = {
     low: 'Faible',
     medium: 'Modéré',
     high: 'Important',
-    unknown: 'Présent ici',
+    unknown: 'S’applique ici',
   },
   atPlot: {
     natural: 'Naturels, sur la parcelle',

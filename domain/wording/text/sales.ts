@@ -77,8 +77,7 @@ const fr: typeof en = {
   nearby: {
     heading: 'Prix aux alentours',
     titles: {house: 'Maisons, prix médian', flat: 'Appartements, prix médian'},
-    middleHalf: (low, high) =>
-      `La moitié des ventes se situe entre ${low} et ${high}.`,
+    middleHalf: (low, high) => `Une vente sur deux entre ${low} et ${high}.`,
     basis: (count, radius, from, to) =>
       `${count} ventes dans un rayon de ${radius}, entre ${from} et ${to}.`,
     caveat: 'Des prix constatés autour de la parcelle, pas une estimation.',

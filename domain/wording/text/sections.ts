@@ -10,6 +10,14 @@ const en = {
     planningDetail: 'Planning detail',
   },
   noData: 'No data from this source',
+  whenEmpty: {
+    sales: 'No sale of this plot is recorded.',
+    energy: 'No current energy certificate is linked to this plot.',
+    risks: 'This does not mean that there is no risk.',
+    geohazard: 'This does not mean that there is no hazard.',
+    planningDetail:
+      'Rules and easements may apply without being published online.',
+  },
   unavailable: 'Source unavailable',
   reasons: {
     salesNotPublished:
@@ -38,6 +46,14 @@ const fr: typeof en = {
     planningDetail: 'Urbanisme détaillé',
   },
   noData: 'Aucune donnée dans cette source',
+  whenEmpty: {
+    sales: 'Aucune vente de cette parcelle n’y figure.',
+    energy: 'Aucun DPE en cours de validité n’est rattaché à cette parcelle.',
+    risks: 'Cela ne signifie pas qu’il n’y a aucun risque.',
+    geohazard: 'Cela ne signifie pas qu’il n’y a aucun aléa.',
+    planningDetail:
+      'Des règles et servitudes peuvent s’appliquer sans être publiées en ligne.',
+  },
   unavailable: 'Source indisponible',
   reasons: {
     salesNotPublished:

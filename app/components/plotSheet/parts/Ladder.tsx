@@ -20,12 +20,12 @@ const Ladder = ({ladder: {title, steps, isSpread}}: Props) => {
       <Text variant="badge" color="muted" style={styles.title}>
         {title}
       </Text>
-      {steps.map(({rating, swatch, count}, index) => (
+      {steps.map(({rating, swatch, count, length}) => (
         <View key={rating} style={styles.step}>
           <View
             style={[
               styles.bar,
-              {width: `${26 + index * 8}%`, backgroundColor: swatch.fill},
+              {width: `${20 + length * 56}%`, backgroundColor: swatch.fill},
               count > 0 && !isSpread && styles.marked,
             ]}>
             <Text

@@ -11,25 +11,34 @@ import Ladder from '../parts/Ladder';
 import Notes from '../parts/Notes';
 import ShortList from '../parts/ShortList';
 
+const MAX_DETAILED_CERTIFICATES = 2;
+
 type Props = {data: EnergyData};
 
 const EnergySection = ({data}: Props) => {
   const language = useLanguage();
   const {intro, ladders, notes} = wordEnergy(data, language);
 
-  const renderCertificate = (certificate: EnergyCert) => (
-    <Group>
-      <EntryRow
-        entry={wordCertificate(certificate, language)}
-        trailing={
-          <View style={styles.classes}>
-            <RatingBadge scale="energy" rating={certificate.energyClass} />
-            <RatingBadge scale="ghg" rating={certificate.ghgClass} />
-          </View>
-        }
-      />
-    </Group>
-  );
+  const renderCertificate = (certificate: EnergyCert) => {
+    const {briefLines, ...entry} = wordCertificate(certificate, language);
+    return (
+      <Group>
+        <EntryRow
+          entry={
+            data.items.length > MAX_DETAILED_CERTIFICATES
+              ? {...entry, lines: briefLines}
+              : entry
+          }
+          trailing={
+            <View style={styles.classes}>
+              <RatingBadge scale="energy" rating={certificate.energyClass} />
+              <RatingBadge scale="ghg" rating={certificate.ghgClass} />
+            </View>
+          }
+        />
+      </Group>
+    );
+  };
 
   return (
     <>

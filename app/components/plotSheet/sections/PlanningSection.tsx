@@ -1,5 +1,5 @@
 import type {PlanningData} from '@lopin/domain/planning';
-import {wordZone} from '@lopin/domain/wording/planning';
+import {wordZones} from '@lopin/domain/wording/planning';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../../i18n/useLanguage';
 import {radius, space} from '../../../styles/tokens';
@@ -8,21 +8,17 @@ import Group from '../parts/Group';
 
 type Props = {data: PlanningData};
 
-const PlanningSection = ({data}: Props) => {
-  const language = useLanguage();
-  return data.items
-    .map(zone => wordZone(zone, language))
-    .map((zone, index) => (
-      <Group key={index}>
-        <EntryRow
-          entry={zone}
-          leading={
-            <View style={[styles.swatch, {backgroundColor: zone.color}]} />
-          }
-        />
-      </Group>
-    ));
-};
+const PlanningSection = ({data}: Props) =>
+  wordZones(data, useLanguage()).map((zone, index) => (
+    <Group key={index}>
+      <EntryRow
+        entry={zone}
+        leading={
+          <View style={[styles.swatch, {backgroundColor: zone.color}]} />
+        }
+      />
+    </Group>
+  ));
 
 const styles = StyleSheet.create({
   swatch: {width: space.xs, borderRadius: radius.pill},
