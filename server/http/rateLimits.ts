@@ -6,6 +6,7 @@ export const RATE_LIMITS = {
   tiles: perMinute(6000),
   signIn: perMinute(10),
   reports: perMinute(10),
+  receipts: perMinute(60),
   shares: perMinute(20),
   zones: perMinute(20),
 };
