@@ -17,6 +17,8 @@ import type {Loader} from './startLoader';
 const LONGEST_WAIT_MS = 12_000;
 /** After a failure only a tap asks the source again at once. */
 const PAUSE_AFTER_FAILURE_MS = 5000;
+/** Longer where there is older data to serve meanwhile. */
+const PAUSE_WHILE_STALE_MS = 60_000;
 /** Unprompted retries, each after twice the pause of the last: about five minutes in all. */
 const MAX_RETRIES = 6;
 const FAILURE_MEMORY = {max: 5000, ttl: 10 * 60_000};
@@ -121,12 +123,9 @@ export const createLoading = (
     return started.done;
   };
 
-  const recentFailure = (code: string, part: Loadable) => {
+  const failedWithin = (code: string, part: Loadable, ms: number) => {
     const failure = failures.get(code + part);
-    return failure &&
-      clock.now().getTime() - failure.at < PAUSE_AFTER_FAILURE_MS
-      ? failure
-      : null;
+    return failure && clock.now().getTime() - failure.at < ms ? failure : null;
   };
 
   /** Null when the part can be served now, in which case it refreshes if stale. */
@@ -136,13 +135,16 @@ export const createLoading = (
     priority: Priority,
   ): Promise<unknown> | null => {
     const stored = storedPart(code, part);
-    const failure = recentFailure(code, part);
     if (!stored) {
+      const failure = failedWithin(code, part, PAUSE_AFTER_FAILURE_MS);
       return failure && priority !== 'tap'
         ? Promise.reject(failure.error)
         : load(code, part, priority);
     }
-    if (!failure && isStale(part, stored, clock.now())) {
+    if (
+      isStale(part, stored, clock.now()) &&
+      !failedWithin(code, part, PAUSE_WHILE_STALE_MS)
+    ) {
       const first = PREREQUISITES[part];
       if (first) {
         request(code, first, 'background');

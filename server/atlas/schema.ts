@@ -41,7 +41,7 @@ export const SCHEMA = `
   );
   CREATE VIRTUAL TABLE plot_bounds USING rtree (id, west, east, south, north);
 
-  -- Buildings and pools, for drawing.
+  -- Buildings and pools, for drawing. A row holds several neighbours.
   CREATE TABLE structures (
     id INTEGER PRIMARY KEY,
     is_pool INTEGER NOT NULL,

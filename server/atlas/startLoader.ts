@@ -7,12 +7,17 @@ import type {LoaderData, Outcome, Tasks} from './load/worker';
 import type {Priority} from './parts';
 
 export type LoaderOptions = Runtime & {
-  /** The loader's part of each provider's rate limit; `Infinity` for sources of one's own. */
+  /** The loader's part of each provider's rate limit; above 1 only for a mirror of one's own. */
   loaderLimitShare?: number;
 };
 
 /** Far more than the scheduler ever starts; the rest is room for requests' own tasks. */
 const MAX_TASKS = 500;
+/** Room for several large cities at once. Without a limit, garbage piles up to several times that. */
+const MAX_HEAP_MB = 900;
+
+const loadFailed = () =>
+  tryAgainLater('load_failed', 'The data could not be loaded.');
 
 /** The one thread that writes the atlas. It is replaced if it dies. */
 export const startLoader = ({
@@ -29,6 +34,7 @@ export const startLoader = ({
     maxThreads: 1,
     concurrentTasksPerWorker: MAX_TASKS,
     maxQueue: MAX_TASKS,
+    resourceLimits: {maxOldGenerationSizeMb: MAX_HEAP_MB},
     // Otherwise an idle thread is frozen, its timers and open connections with it.
     atomics: 'disabled',
   });
@@ -47,11 +53,15 @@ export const startLoader = ({
       priority: Priority,
       input: Parameters<Tasks[Name]>[1],
     ) => {
+      // The pool would start a new thread for it.
+      if (isClosing) {
+        throw loadFailed();
+      }
       const outcome: Outcome<Awaited<ReturnType<Tasks[Name]>>> = await thread
         .run({task, input, communeCode, priority, sentAt: clock.now()})
         .catch((error: Error) => {
           report(error);
-          throw tryAgainLater('load_failed', 'The data could not be loaded.');
+          throw loadFailed();
         });
       if ('failure' in outcome) {
         throw new SourceError(outcome.failure.source, outcome.failure.problem);

@@ -1,8 +1,6 @@
-import {polygonsOf} from '@lopin/domain/geo';
-import Flatbush from 'flatbush';
+import {indexByBounds} from '../../geometry/indexByBounds';
 import {innerPoint} from '../../geometry/outline';
 import {footprintM2} from '../../geometry/overlap';
-import {decodeOutline} from '../../geometry/twkb';
 import type {RegistryPlot} from '../../sources/cadastre';
 import {SourceError} from '../../sources/SourceError';
 import {plotIdOf, refOfPlotId} from '../ids';
@@ -11,8 +9,8 @@ import {PARTS} from '../parts';
 import {refreshSearchIndex} from '../searchIndex';
 import {joinAddresses} from './addresses';
 import type {Job} from './job';
-import {holderOf, measureBuildings} from './structures';
-import {toShape, type Shape} from './tables';
+import {bundle, holderOf, measureBuildings} from './structures';
+import {mergeOutlines, toShape, type Shape} from './tables';
 import {joinZones} from './zones';
 
 const EDITION_TTL_MS = 10 * 60_000;
@@ -50,20 +48,8 @@ const toPlotRow = (plot: RegistryPlot) => {
 type PlotRow = ReturnType<typeof toPlotRow>;
 
 const indexPlots = (plots: PlotRow[]): PlotFinder<PlotRow> => {
-  if (plots.length === 0) {
-    return {byId: () => undefined, meeting: () => []};
-  }
   const byId = new Map(plots.map(plot => [plot.id, plot]));
-  const tree = new Flatbush(plots.length);
-  for (const {bounds} of plots) {
-    tree.add(bounds.west, bounds.south, bounds.east, bounds.north);
-  }
-  tree.finish();
-  return {
-    byId: id => byId.get(id),
-    meeting: ({west, south, east, north}) =>
-      tree.search(west, south, east, north).map(index => plots[index]!),
-  };
+  return {byId: id => byId.get(id), meeting: indexByBounds(plots)};
 };
 
 /** By reference. A plot cut by the edge of a sheet can come as one feature for each part. */
@@ -77,12 +63,7 @@ const mergeParts = (features: PlotRow[]): PlotRow[] => {
       plots[plots.length - 1] = toPlotRow({
         cadastralRef: refOfPlotId(part.id),
         registeredAreaM2: last.area_is_measured ? null : last.area,
-        outline: {
-          type: 'MultiPolygon',
-          coordinates: [last, part].flatMap(({outline}) =>
-            polygonsOf(decodeOutline(outline)),
-          ),
-        },
+        outline: mergeOutlines([last, part]),
       });
     }
   }
@@ -141,14 +122,10 @@ export const loadPlots = async (job: Job, isForced: boolean) => {
       holder.pool_count += 1;
     }
   });
-  const structures = [...buildings, ...pools].map(
-    ({outline, bounds}, index) => ({
-      id: job.firstId + index,
-      is_pool: Number(index >= buildings.length),
-      outline,
-      bounds,
-    }),
-  );
+  const structures = [
+    ...(await bundle(job, buildings)).map(shape => ({...shape, is_pool: 0})),
+    ...(await bundle(job, pools)).map(shape => ({...shape, is_pool: 1})),
+  ].map((row, index) => ({...row, id: job.firstId + index}));
 
   await job.commit(PARTS, async () => {
     const writeAddresses = await joinAddresses(
@@ -156,7 +133,7 @@ export const loadPlots = async (job: Job, isForced: boolean) => {
       tables.read('addresses'),
       finder,
     );
-    const writeZones = await joinZones(job, tables.read('zones'), finder);
+    const writeZones = await joinZones(job, tables.read('zones'), plots);
     return () => {
       tables.replaceShapes('plots', plots);
       tables.replaceShapes('structures', structures);

@@ -7,15 +7,12 @@ import {
   type Outline,
   type Point,
 } from '@lopin/domain/geo';
-import {
-  areaM2,
-  containsPoint,
-  distanceToOutlineM,
-} from '../../geometry/outline';
+import {areaM2, distanceToOutlineM} from '../../geometry/outline';
 import {footprintM2, overlapAreaM2} from '../../geometry/overlap';
 import {decodeOutline} from '../../geometry/twkb';
-import type {PlotFinder} from '../linking';
-import type {Shape} from './tables';
+import {nearestFirst, type PlotFinder} from '../linking';
+import type {Job} from './job';
+import {mergeOutlines, toShape, type Shape} from './tables';
 
 /** Corners are rounded to the centimetre, so walls that touch can be drawn slightly apart. */
 const TOUCHING_M = 0.05;
@@ -23,6 +20,9 @@ const TOUCHING_M = 0.05;
 const TOUCHING_DEGREES = 1e-6;
 /** A structure with less than this on any plot stands on public land. */
 const MIN_SHARE = 0.01;
+
+/** Squares of about 100 m. */
+const BUNDLES_PER_DEGREE = 1000;
 
 const boundsTouch = (one: Bounds, other: Bounds) =>
   Math.max(
@@ -38,25 +38,26 @@ const someCorner = (outline: Outline, test: (corner: Point) => boolean) =>
   );
 
 /** The plot that holds the largest share of a building or a pool. */
-export const holderOf = <Plot extends Shape>(
+export const holderOf = <Plot extends Shape & {id: number}>(
   structure: Shape,
   plots: PlotFinder<Plot>,
 ): Plot | undefined => {
   const outline = decodeOutline(structure.outline);
   const centre = centreOf(structure.bounds);
   // Most lie wholly in one plot, which needs no clipping to tell.
-  const around = plots.meeting(boundsAround(centre, 0)).find(plot => {
-    const ground = decodeOutline(plot.outline);
-    return (
-      containsPoint(ground, centre) &&
-      !someCorner(
-        outline,
-        corner => distanceToOutlineM(ground, corner) > TOUCHING_M,
-      )
-    );
-  });
-  if (around) {
-    return around;
+  const [under] = nearestFirst(
+    plots.meeting(boundsAround(centre, 0)),
+    centre,
+    0,
+  );
+  if (
+    under &&
+    !someCorner(
+      outline,
+      corner => distanceToOutlineM(under.outline, corner) > TOUCHING_M,
+    )
+  ) {
+    return under.plot;
   }
 
   const wholeM2 = areaM2(outline);
@@ -110,4 +111,21 @@ export const measureBuildings = (shapes: Shape[]) => {
         : footprintM2(building.map(({outline}) => outline));
   }
   return {count, builtM2};
+};
+
+/** Structures are only ever drawn, so neighbours share a row: a city then holds the lock far less long. */
+export const bundle = async (job: Job, shapes: Shape[]): Promise<Shape[]> => {
+  const squares = new Map<string, Shape[]>();
+  await job.each(shapes, shape => {
+    const {west, south} = shape.bounds;
+    const key = `${Math.floor(west * BUNDLES_PER_DEGREE)} ${Math.floor(south * BUNDLES_PER_DEGREE)}`;
+    const square = squares.get(key) ?? [];
+    square.push(shape);
+    squares.set(key, square);
+  });
+  const bundles: Shape[] = [];
+  await job.each(squares.values(), square =>
+    bundles.push(toShape(mergeOutlines(square))),
+  );
+  return bundles;
 };

@@ -20,13 +20,17 @@ import {loadZoning} from './zones';
 export type LoaderData = DataSettings & {limitShare: number};
 
 const {stateDir, sourceUrls, limitShare} = workerData as LoaderData;
-const tools: LoaderTools = {
-  atlas: createReader(openForWriting(stateDir)),
-  sources: {
-    ...createCoreSources(sourceUrls, limitShare),
-    planning: createPlanning(sourceUrls.planning, limitShare),
-  },
-};
+let tools: LoaderTools | undefined;
+
+// Not at import, where the pool would hide an error behind one of its own.
+const openTools = (): LoaderTools =>
+  (tools ??= {
+    sources: {
+      ...createCoreSources(sourceUrls, limitShare),
+      planning: createPlanning(sourceUrls.planning, limitShare),
+    },
+    atlas: createReader(openForWriting(stateDir)),
+  });
 
 const LOADS = {
   boundaries: loadBoundaries,
@@ -54,7 +58,7 @@ export type Outcome<Value> =
   {value: Value} | {failure: Pick<SourceError, 'source' | 'problem'>};
 
 export const close = () => {
-  tools.atlas.db.close();
+  tools?.atlas.db.close();
 };
 
 export default async ({
@@ -63,7 +67,7 @@ export default async ({
   ...order
 }: Order & {task: keyof Tasks; input: never}): Promise<Outcome<unknown>> => {
   try {
-    return {value: await TASKS[task](createJob(tools, order), input)};
+    return {value: await TASKS[task](createJob(openTools(), order), input)};
   } catch (error) {
     if (error instanceof SourceError) {
       return {failure: {source: error.source, problem: error.problem}};

@@ -1,42 +1,85 @@
-import {boundsAround, type Bounds} from '@lopin/domain/geo';
+import {
+  boundsOf,
+  boundsOfPositions,
+  type Bounds,
+  type Outline,
+  type Position,
+} from '@lopin/domain/geo';
 import {MIN_ZONE_SHARE} from '@lopin/domain/planning';
+import {indexByBounds} from '../../geometry/indexByBounds';
 import {areaM2} from '../../geometry/outline';
-import {piecesOf} from '../../geometry/overlap';
+import {footprintM2, piecesOf, type Piece} from '../../geometry/overlap';
 import {decodeOutline} from '../../geometry/twkb';
-import {storedPlots, type PlotFinder} from '../linking';
-import {BORDER_MARGIN_M} from '../read/municipalities';
 import type {ZoneFacts} from '../read/zones';
 import {refreshSearchIndex} from '../searchIndex';
 import type {Job, Write} from './job';
-import {toShape} from './tables';
+import {toShape, type Shape} from './tables';
 
 type ZoneRow = {id: number; facts: string; outline: Buffer};
+type PlotRow = Shape & {id: number};
 /** A zone of the plan, however many outlines it is drawn in. */
 type PlanZone = ZoneFacts & {number: number};
+type ZonePiece = Piece & {zone: PlanZone};
 
-/** Bounds that hold all the municipality's plots. */
-const reachOf = ({atlas, communeCode}: Job): Bounds => {
-  const {west, south, east, north} = atlas.municipality(communeCode)!.bounds;
-  const low = boundsAround({lat: south, lon: west}, BORDER_MARGIN_M);
-  const high = boundsAround({lat: north, lon: east}, BORDER_MARGIN_M);
-  return {...low, east: high.east, north: high.north};
+const extentOf = (plots: Shape[]): Bounds | null =>
+  plots.length === 0
+    ? null
+    : boundsOfPositions(
+        plots.flatMap(({bounds}): Position[] => [
+          [bounds.west, bounds.south],
+          [bounds.east, bounds.north],
+        ]),
+      );
+
+const cutZones = async (job: Job, zones: ZoneRow[], extent: Bounds) => {
+  const byName = new Map<string, PlanZone>();
+  const pieces: ZonePiece[] = [];
+  for (const row of zones) {
+    const facts: ZoneFacts = JSON.parse(row.facts);
+    const name = `${facts.documentType} ${facts.zoneCode}`;
+    const zone = byName.get(name) ?? {...facts, number: row.id - job.firstId};
+    byName.set(name, zone);
+    await job.each(piecesOf(decodeOutline(row.outline), extent), piece =>
+      pieces.push({...piece, zone}),
+    );
+  }
+  return pieces;
 };
 
-const toPlotZonesRow = (plotId: number, shares: Map<PlanZone, number>) => {
-  const zones = [...shares]
-    .filter(([, share]) => share >= MIN_ZONE_SHARE)
-    .sort((one, other) => other[1] - one[1]);
-  const unzoned = zones.reduce((left, [, share]) => left - share, 1);
-  const [main, mainShare = 0] = zones[0] ?? [];
+/** Largest first, without slivers. */
+const sharesOf = (plot: Outline, pieces: ZonePiece[]) => {
+  const covered = new Map<PlanZone, number>();
+  let totalM2 = 0;
+  for (const {zone, overlapAreaM2} of pieces) {
+    const overlapM2 = overlapAreaM2(plot);
+    covered.set(zone, (covered.get(zone) ?? 0) + overlapM2);
+    totalM2 += overlapM2;
+  }
+  // The quick measure falls short when a ring crosses itself.
+  const quickM2 = areaM2(plot);
+  const wholeM2 =
+    totalM2 > quickM2 * (1 + MIN_ZONE_SHARE) ? footprintM2([plot]) : quickM2;
+  return [...covered]
+    .map(([zone, coveredM2]) => ({
+      zone,
+      share: Math.min(1, coveredM2 / wholeM2),
+    }))
+    .filter(({share}) => share >= MIN_ZONE_SHARE)
+    .sort((one, other) => other.share - one.share);
+};
+
+const toPlotZonesRow = (
+  plotId: number,
+  shares: ReturnType<typeof sharesOf>,
+) => {
+  const unzoned = shares.reduce((left, {share}) => left - share, 1);
+  const [main] = shares;
   return {
     plot_id: plotId,
     // A strip of zone along a plot that the plan leaves out is not its main zone.
-    main_zone_type: main && mainShare > unzoned ? main.zoneType : null,
+    main_zone_type: main && main.share > unzoned ? main.zone.zoneType : null,
     shares: JSON.stringify(
-      zones.map(([{number}, share]) => [
-        number,
-        Number(Math.min(1, share).toFixed(3)),
-      ]),
+      shares.map(({zone, share}) => [zone.number, Number(share.toFixed(3))]),
     ),
   };
 };
@@ -44,61 +87,47 @@ const toPlotZonesRow = (plotId: number, shares: Map<PlanZone, number>) => {
 export const joinZones = async (
   job: Job,
   zones: ZoneRow[],
-  plots: PlotFinder,
+  plots: PlotRow[],
 ): Promise<Write> => {
-  const planZones = new Map<string, PlanZone>();
-  const sharesByPlot = new Map<number, Map<PlanZone, number>>();
-  for (const row of zones) {
-    const facts: ZoneFacts = JSON.parse(row.facts);
-    const name = `${facts.documentType} ${facts.zoneCode}`;
-    const zone = planZones.get(name) ?? {
-      ...facts,
-      number: row.id - job.firstId,
-    };
-    planZones.set(name, zone);
-
-    for (const piece of piecesOf(decodeOutline(row.outline), reachOf(job))) {
-      await job.each(plots.meeting(piece.bounds), plot => {
-        const outline = decodeOutline(plot.outline);
-        const coveredM2 = piece.overlapAreaM2(outline);
-        if (coveredM2 > 0) {
-          const shares =
-            sharesByPlot.get(plot.id) ?? new Map<PlanZone, number>();
-          shares.set(
-            zone,
-            (shares.get(zone) ?? 0) + coveredM2 / areaM2(outline),
-          );
-          sharesByPlot.set(plot.id, shares);
-        }
-      });
-    }
-  }
-  const rows: object[] = [];
-  await job.each(sharesByPlot, ([id, shares]) =>
-    rows.push(toPlotZonesRow(id, shares)),
+  const extent = zones.length > 0 && extentOf(plots);
+  const piecesMeeting = indexByBounds(
+    extent ? await cutZones(job, zones, extent) : [],
   );
+  const rows: object[] = [];
+  await job.each(plots, ({id, outline, bounds}) => {
+    const pieces = piecesMeeting(bounds);
+    if (pieces.length > 0) {
+      rows.push(toPlotZonesRow(id, sharesOf(decodeOutline(outline), pieces)));
+    }
+  });
   return () => job.tables.replace('plot_zones', rows);
 };
 
-export const loadZoning = async (job: Job) => {
-  const {db, communeCode} = job;
-  const {isRnu, zones} = await job.sources.planning.zoningOf(
-    communeCode,
-    reachOf(job),
+const readPlots = async (job: Job) => {
+  const plots: PlotRow[] = [];
+  await job.each(
+    job.tables.read<Omit<PlotRow, 'bounds'>>('plots'),
+    ({id, outline}) =>
+      plots.push({id, outline, bounds: boundsOf(decodeOutline(outline))}),
   );
+  return plots;
+};
+
+export const loadZoning = async (job: Job) => {
+  const {db, communeCode, tables} = job;
+  const extent = extentOf(await readPlots(job));
+  const {isRnu, zones} = extent
+    ? await job.sources.planning.zoningOf(communeCode, extent)
+    : {isRnu: false, zones: []};
   const rows = zones.map(({outline, ...facts}, index) => ({
     id: job.firstId + index,
     facts: JSON.stringify(facts),
     ...toShape(outline),
   }));
   await job.commit(['plots'], async () => {
-    const writeShares = await joinZones(
-      job,
-      rows,
-      storedPlots(db, communeCode),
-    );
+    const writeShares = await joinZones(job, rows, await readPlots(job));
     return () => {
-      job.tables.replaceShapes('zones', rows);
+      tables.replaceShapes('zones', rows);
       writeShares();
       db.prepare(
         isRnu

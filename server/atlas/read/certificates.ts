@@ -4,7 +4,7 @@ import type {Db} from '../database';
 import {idRangeOf, plotIdOf, refOfPlotId, type IdRange} from '../ids';
 
 /** What a certificate says, as against where it was placed. */
-export type CertificateFacts = Omit<EnergyCert, 'plotRef' | 'linkMethod'>;
+type CertificateFacts = Omit<EnergyCert, 'plotRef' | 'linkMethod'>;
 
 export type StoredCertificate = CertificateFacts & {
   plotRef: string | null;
@@ -18,7 +18,7 @@ export type StoredCertificate = CertificateFacts & {
   point: Point | null;
 };
 
-export type CertificateRow = Omit<
+type CertificateRow = Omit<
   StoredCertificate,
   'plotRef' | 'isSuperseded' | 'point'
 > & {

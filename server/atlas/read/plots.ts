@@ -36,7 +36,7 @@ type AddressRow = Point & {
   linkMethod: LinkMethod | null;
 };
 
-export type StoredAddress = PostalAddress & {
+type StoredAddress = PostalAddress & {
   plotRef: string | null;
   linkMethod: LinkMethod | null;
 };

@@ -1,5 +1,10 @@
 import type {Rating} from '@lopin/domain/energy';
-import type {Bounds, Outline, Point} from '@lopin/domain/geo';
+import {
+  polygonsOf,
+  type Bounds,
+  type Outline,
+  type Point,
+} from '@lopin/domain/geo';
 import {decodeOutline} from '../../geometry/twkb';
 import {MEETS_BOUNDS, type Db} from '../database';
 import {refOfPlotId} from '../ids';
@@ -28,7 +33,13 @@ const toPlotShape = (row: PlotRow): PlotShape => ({
   clearanceM: row.clearanceM,
 });
 
-/** What lies in given bounds, for tiles and plans. */
+const unbundle = (bytes: Buffer): Outline[] =>
+  polygonsOf(decodeOutline(bytes)).map(coordinates => ({
+    type: 'Polygon',
+    coordinates,
+  }));
+
+/** What lies in or just beyond given bounds, for tiles and plans. */
 export const shapeQueries = (db: Db) => {
   const plots = db.prepare<Bounds, PlotRow>(
     `SELECT ${PLOT_COLUMNS} FROM plot_bounds CROSS JOIN plots USING (id)
@@ -68,10 +79,10 @@ export const shapeQueries = (db: Db) => {
         .map(row => ({...toPlotShape(row), energyClass: row.energyClass})),
 
     buildingsIn: (bounds: Bounds): Outline[] =>
-      structures.all({...bounds, isPool: 0}).map(decodeOutline),
+      structures.all({...bounds, isPool: 0}).flatMap(unbundle),
 
     poolsIn: (bounds: Bounds): Outline[] =>
-      structures.all({...bounds, isPool: 1}).map(decodeOutline),
+      structures.all({...bounds, isPool: 1}).flatMap(unbundle),
 
     zonesIn: (bounds: Bounds): ZoneShape[] =>
       zones.all(bounds).map(({facts, outline}) => ({
