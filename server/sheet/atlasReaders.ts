@@ -67,7 +67,7 @@ export const atlasReaders = (atlas: Atlas) => {
       data: {
         items: items.length > 0 ? items : [nationalRules(plot.cadastralRef)],
       },
-      ...dateOf(part),
+      ...dateOf({...part, editionDate: items[0]?.documentDate ?? null}),
     };
   };
 

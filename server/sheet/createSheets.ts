@@ -1,11 +1,11 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Plot} from '@lopin/domain/plot';
+import {buildSections} from '@lopin/domain/sectionState';
 import {
   isProSection,
   SECTION_NAMES,
   type Section,
   type SectionName,
-  type Sections,
   type Sheet,
 } from '@lopin/domain/sheet';
 import {LRUCache} from 'lru-cache';
@@ -55,10 +55,11 @@ const unanswered = (
     ? credited(name, plot, identityOf(plot))
     : withoutData(name, plot, status);
 
-const toSheet = (plot: Plot, inOrder: Section[]): Sheet => {
-  const sections = Object.fromEntries(
-    SECTION_NAMES.map((name, index) => [name, inOrder[index]]),
-  ) as Sections;
+const toSheet = (
+  plot: Plot,
+  sectionOf: (name: SectionName) => Section,
+): Sheet => {
+  const sections = buildSections(sectionOf);
   return {plot: sections.identity.data ?? plot, sections};
 };
 
@@ -127,12 +128,10 @@ export const createSheets = (stores: Stores) => {
       isSent = true;
       return toSheet(
         plot,
-        SECTION_NAMES.map(
-          name =>
-            ready[name] ??
-            unclaimed.get(keyOf(plot, name)) ??
-            unanswered(name, plot, 'loading'),
-        ),
+        name =>
+          ready[name] ??
+          unclaimed.get(keyOf(plot, name)) ??
+          unanswered(name, plot, 'loading'),
       );
     },
 
@@ -156,12 +155,10 @@ export const createSheets = (stores: Stores) => {
       signal?: AbortSignal,
     ): Promise<Sheet> => {
       const plot = await plotOf(ref);
-      return toSheet(
-        plot,
-        await Promise.all(
-          SECTION_NAMES.map(name => sectionFor(viewer, plot, name, signal)),
-        ),
+      const inOrder = await Promise.all(
+        SECTION_NAMES.map(name => sectionFor(viewer, plot, name, signal)),
       );
+      return toSheet(plot, name => inOrder[SECTION_NAMES.indexOf(name)]!);
     },
   };
 };

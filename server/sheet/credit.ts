@@ -1,7 +1,8 @@
 import {cityCodeOf} from '@lopin/domain/commune';
-import {CREDITS, type CreditName} from '@lopin/domain/credits';
+import {CREDITS} from '@lopin/domain/credits';
 import {planningMapUrl, registryMapUrl, salesMapUrl} from '@lopin/domain/links';
 import type {Plot} from '@lopin/domain/plot';
+import {SECTION_CREDITS} from '@lopin/domain/sectionState';
 import type {Section, SectionName, SectionStatus} from '@lopin/domain/sheet';
 import {UNAVAILABLE, type Reading} from './reading';
 
@@ -17,16 +18,14 @@ const riskReportUrl = ({centroid, communeCode, communeName, addresses}: Plot) =>
     },
   )}`;
 
-/** Each section's producer, and the page that it has for a plot, if any. */
-const ORIGINS: Record<SectionName, [CreditName, ((plot: Plot) => string)?]> = {
-  identity: ['registry', registryMapUrl],
-  sales: ['sales', salesMapUrl],
-  energy: ['energy'],
-  risks: ['risks', riskReportUrl],
-  noise: ['noise'],
-  planning: ['planning', planningMapUrl],
-  geohazard: ['risks', riskReportUrl],
-  planningDetail: ['planning', planningMapUrl],
+/** The producer's own page for a plot, where it has one. */
+const PLOT_PAGES: Partial<Record<SectionName, (plot: Plot) => string>> = {
+  identity: registryMapUrl,
+  sales: salesMapUrl,
+  risks: riskReportUrl,
+  planning: planningMapUrl,
+  geohazard: riskReportUrl,
+  planningDetail: planningMapUrl,
 };
 
 export const credited = <Name extends SectionName>(
@@ -34,11 +33,10 @@ export const credited = <Name extends SectionName>(
   plot: Plot,
   {status, data, reason, url, date, dateKind}: Reading<Name>,
 ) => {
-  const [creditName, pageOf] = ORIGINS[name];
-  const credit = CREDITS[creditName];
+  const credit = SECTION_CREDITS[name];
   const source = {
     name: credit.name,
-    url: url ?? pageOf?.(plot) ?? credit.url,
+    url: url ?? PLOT_PAGES[name]?.(plot) ?? credit.url,
     date,
     dateKind,
   };

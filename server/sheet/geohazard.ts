@@ -5,19 +5,21 @@ import {
   type GeohazardReport,
 } from '@lopin/domain/geohazard';
 import type {Plot} from '@lopin/domain/plot';
+import {milliseconds} from 'date-fns/milliseconds';
 import type {Cached} from '../cache/openCache';
 import type {FindSites} from '../sources/georisquesSites';
 import type {CallOptions} from '../sources/httpClient';
 import {cellAround, sitesWithin} from './nearbySites';
 import {
   asMissing,
-  days,
   retrievedAt,
   UNAVAILABLE,
   type ContextStores,
   type Reader,
 } from './reading';
 import type {ReportOf} from './risks';
+
+const MAX_AGE_MS = milliseconds({days: 30});
 
 type Fields = Omit<GeohazardReport, 'plotRef' | 'failed'>;
 type Lookup<Value> = (
@@ -62,12 +64,12 @@ const createLines = (
     keyOf: (plot: Plot) => string,
     ask: (plot: Plot, options: CallOptions) => Promise<Value>,
   ): Lookup<Value> => {
-    const shelf = cache.answers<Value>(line, days(30));
+    const shelf = cache.answers<Value>(line, MAX_AGE_MS);
     return (plot, signal) =>
       shelf(
         keyOf(plot),
         // These many calls share a limit with the risks section's fallback, which goes first.
-        wanted => ask(plot, {signal: wanted, isBackground: true}),
+        wanted => ask(plot, {signal: wanted, isBackground: true, retries: 1}),
         signal,
       );
   };

@@ -1,7 +1,7 @@
 import {PLANNING_RULE_KINDS, type PlanningRule} from '@lopin/domain/planning';
+import {milliseconds} from 'date-fns/milliseconds';
 import {
   asMissing,
-  days,
   retrievedAt,
   statusOfList,
   UNAVAILABLE,
@@ -9,12 +9,14 @@ import {
   type Reader,
 } from './reading';
 
+const MAX_AGE_MS = milliseconds({days: 7});
+
 export const planningDetailReader = ({
   cache,
   sources,
   log,
 }: ContextStores): Reader<'planningDetail'> => {
-  const rules = cache.answers<PlanningRule[]>('planningRules', days(7));
+  const rules = cache.answers<PlanningRule[]>('planningRules', MAX_AGE_MS);
 
   return async (plot, signal) => {
     const byKind = await Promise.all(

@@ -28,8 +28,6 @@ export type Reader<Name extends SectionName> = (
 
 export type ContextStores = {cache: Cache; sources: ContextSources; log: Log};
 
-export const days = (count: number) => count * 86_400_000;
-
 export const editionOf = (date: string) =>
   ({date, dateKind: 'edition'}) as const;
 

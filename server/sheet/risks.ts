@@ -1,9 +1,9 @@
 import type {Plot} from '@lopin/domain/plot';
+import {milliseconds} from 'date-fns/milliseconds';
 import type {Cached} from '../cache/openCache';
 import type {Risk, RiskReport} from '../sources/georisquesReport';
 import {
   asMissing,
-  days,
   retrievedAt,
   statusOfList,
   UNAVAILABLE,
@@ -11,6 +11,8 @@ import {
   type Reader,
 } from './reading';
 import {withPatience} from './waiting';
+
+const MAX_AGE_MS = milliseconds({days: 30});
 
 /** Leaves the section time to fall back on the municipality's list. */
 const REPORT_PATIENCE_MS = 13_000;
@@ -31,7 +33,7 @@ export type ReportOf = (
 
 /** The report for a plot's centre, which the risks and geohazard sections share. */
 export const riskReports = ({cache, sources}: ContextStores): ReportOf => {
-  const reports = cache.answers<RiskReport>('riskReport', days(30));
+  const reports = cache.answers<RiskReport>('riskReport', MAX_AGE_MS);
   return (plot, signal) =>
     reports(
       plot.cadastralRef,
@@ -44,7 +46,7 @@ export const risksReader = (
   {cache, sources, log}: ContextStores,
   reportOf: ReportOf,
 ): Reader<'risks'> => {
-  const lists = cache.answers<Risk[]>('municipalityRisks', days(30));
+  const lists = cache.answers<Risk[]>('municipalityRisks', MAX_AGE_MS);
 
   return async (plot, signal) => {
     const report = await withPatience(

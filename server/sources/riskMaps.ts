@@ -6,13 +6,16 @@ import {SourceError} from './SourceError';
 /** Closer in, at `TILE_PIXELS` a tile, the provider leaves clay blank. */
 export const LAST_RISK_MAP_ZOOM = 15;
 
-/** Bottom first: clay, then the hundred-year flood from rivers, runoff and the sea. */
-const LAYER_NAMES = [
-  'ALEARG',
-  'ALEA_SYNT_01_02MOY_FXX',
-  'ALEA_SYNT_02_02MOY_FXX',
-  'ALEA_SYNT_03_02MOY_FXX',
-];
+const LAYER_NAMES = {
+  clay: ['ALEARG'],
+  // The hundred-year flood, from rivers, runoff and the sea.
+  flood: [
+    'ALEA_SYNT_01_02MOY_FXX',
+    'ALEA_SYNT_02_02MOY_FXX',
+    'ALEA_SYNT_03_02MOY_FXX',
+  ],
+};
+export type RiskTheme = keyof typeof LAYER_NAMES;
 
 /** The side of the Web Mercator square. */
 export const WORLD_SIDE_M = 2 * Math.PI * 6_378_137;
@@ -35,14 +38,18 @@ export const createRiskMaps = (baseUrl: string) => {
   const http = createHttpClient({source: 'riskMaps', finishesOnceSent: true});
   return {
     /** A PNG of `TILE_PIXELS` a side, in the provider's own colours. */
-    image: (tile: Tile, signal?: AbortSignal): Promise<Buffer> =>
+    image: (
+      theme: RiskTheme,
+      tile: Tile,
+      signal?: AbortSignal,
+    ): Promise<Buffer> =>
       http.read(baseUrl, checkPng, {
         signal,
         query: {
           SERVICE: 'WMS',
           VERSION: '1.3.0',
           REQUEST: 'GetMap',
-          LAYERS: LAYER_NAMES.join(),
+          LAYERS: LAYER_NAMES[theme].join(),
           STYLES: '',
           CRS: 'EPSG:3857',
           BBOX: mercatorBox(tile),

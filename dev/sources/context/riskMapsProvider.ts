@@ -8,6 +8,7 @@ import {parametersOf, sendException} from './ogc';
 import type {RiskData} from './riskData';
 
 const LAYER_NAME = /^(ALEARG|ALEA_SYNT_0[123]_(01FOR|02MOY|04FAI)_FXX)$/;
+const FLOOD_COLOR = '#00A5C8';
 const CLAY_COLORS = {
   1: MAP_COLORS.clayLow,
   2: MAP_COLORS.clayMedium,
@@ -73,7 +74,7 @@ export const riskMapsProvider =
         .filter(({properties: {scenario}}) =>
           layers.includes(`ALEA_SYNT_01_${scenario.toUpperCase()}_FXX`),
         )
-        .forEach(({geometry}) => fill(geometry, MAP_COLORS.flood));
+        .forEach(({geometry}) => fill(geometry, FLOOD_COLOR));
       return reply.type('image/png').send(await canvas.encode('png'));
     });
   };
