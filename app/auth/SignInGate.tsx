@@ -16,6 +16,7 @@ const SignInGate = ({children}: Props) => {
   const {t} = useTranslation('account');
   const store = useStore<RootState>();
   const [isPrompting, setIsPrompting] = useState(false);
+  const isAccepted = useRef(false);
   const waiting = useRef<(isSignedIn: boolean) => void>(null);
 
   const gate = useMemo((): SignInGateValue => {
@@ -37,17 +38,13 @@ const SignInGate = ({children}: Props) => {
     };
   }, [store]);
 
-  const handleAccept = () => {
-    // The sheet still takes taps while it slides away.
-    if (isPrompting) {
-      setIsPrompting(false);
-      openScreen('SignIn', {reason: 'save'});
-    }
-  };
-  const handleDecline = () => {
+  const handleAnswer = (accepts: boolean) => {
+    isAccepted.current = accepts;
     setIsPrompting(false);
-    gate.settle();
   };
+  // Until it has slid away, the prompt keeps the focus from the email field.
+  const handleHidden = () =>
+    isAccepted.current ? openScreen('SignIn', {reason: 'save'}) : gate.settle();
 
   return (
     <SignInGateContext value={gate}>
@@ -55,12 +52,13 @@ const SignInGate = ({children}: Props) => {
       <BottomSheet
         title={t('prompt.title')}
         isVisible={isPrompting}
-        onClose={handleDecline}>
+        onClose={() => handleAnswer(false)}
+        onHidden={handleHidden}>
         <Text color="muted">{t('prompt.message')}</Text>
         <Button
           icon="email-outline"
           label={t('prompt.accept')}
-          onPress={handleAccept}
+          onPress={() => handleAnswer(true)}
         />
       </BottomSheet>
     </SignInGateContext>

@@ -8,10 +8,8 @@ import {z} from 'zod';
 import {bearerOf, SIGNED_IN, userIdOf} from '../accounts/viewers';
 import {ApiError, tryAgainLater} from '../http/ApiError';
 import type {Api} from '../http/createApi';
+import {RATE_LIMITS} from '../http/rateLimits';
 import type {Services} from '../services';
-
-// Each receipt can cost a call from the store's daily quota.
-const RECEIPT_LIMIT = {max: 60, timeWindow: 60_000};
 
 export const purchaseRoutes = (
   app: Api,
@@ -29,7 +27,7 @@ export const purchaseRoutes = (
   app.post(
     '/purchases/verify',
     {
-      config: {...SIGNED_IN, rateLimit: RECEIPT_LIMIT},
+      config: {...SIGNED_IN, rateLimit: RATE_LIMITS.receipts},
       schema: {
         summary: 'Checks a receipt with its store and records it, once',
         body: receiptSchema,

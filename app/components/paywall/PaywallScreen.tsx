@@ -79,7 +79,7 @@ const PaywallScreen = ({route: {params}}: ScreenProps<'Paywall'>) => {
 
   // Whoever has paid is offered to send the receipt again, never to pay again.
   const hasPaid = notice === 'unrecorded';
-  const footer = chosen && (
+  const footer = (chosen || notice) && (
     <>
       {notice && (
         <Banner tone={NOTICE_TONES[notice]} message={t(`notices.${notice}`)} />
@@ -90,12 +90,14 @@ const PaywallScreen = ({route: {params}}: ScreenProps<'Paywall'>) => {
           message={t('common:failure.offline')}
         />
       )}
-      <Button
-        label={t(hasPaid ? 'sendAgain' : `offers.${chosen.product}.buy`)}
-        isBusy={isBusy}
-        disabled={!isOnline || notice === 'pending'}
-        onPress={hasPaid ? sendAgain : () => buy(chosen.product)}
-      />
+      {chosen && (
+        <Button
+          label={t(hasPaid ? 'sendAgain' : `offers.${chosen.product}.buy`)}
+          isBusy={isBusy}
+          disabled={!isOnline || notice === 'pending'}
+          onPress={hasPaid ? sendAgain : () => buy(chosen.product)}
+        />
+      )}
       {isGuest && (
         <Text variant="caption" color="muted" style={styles.centred}>
           {t('signInFirst')}

@@ -1,6 +1,6 @@
 import {isProAt} from '@lopin/domain/entitlement';
 import type {Product} from '@lopin/domain/products';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {useRunningUntil} from '../../auth/useIsPro';
@@ -39,6 +39,7 @@ export const usePaywall = () => {
   const [isBusy, setIsBusy] = useState(false);
   const [notice, setNotice] = useState<Notice>();
   const [failure, setFailure] = useState<'refused' | 'timeout'>();
+  const lastSent = useRef<StorePurchase[]>([]);
 
   const farewell = hasGainedPro ? 'unlocked' : failure;
   useLeaveWhen(!!farewell);
@@ -49,6 +50,7 @@ export const usePaywall = () => {
   }, [farewell, t]);
 
   const deliver = async (purchases: StorePurchase[]): Promise<Notice> => {
+    lastSent.current = purchases;
     const deliveries = await dispatch(deliverPurchases(purchases));
     return TOLD_FIRST.find(told => deliveries.includes(told)) ?? 'nothing';
   };
@@ -77,6 +79,10 @@ export const usePaywall = () => {
     notice,
     buy: (product: Product) =>
       onceSignedIn(async userId => {
+        // A payment from an earlier visit may be waiting, and must not be made twice.
+        if ((await billing.unfinished().then(deliver)) === 'active') {
+          return 'active';
+        }
         const result = await billing.purchase(product, userId);
         if (result.status === 'active') {
           return deliver([result.purchase]);
@@ -84,6 +90,6 @@ export const usePaywall = () => {
         return result.status === 'failed' ? result.reason : 'pending';
       }),
     restore: () => onceSignedIn(() => billing.restore().then(deliver)),
-    sendAgain: () => onceSignedIn(() => billing.unfinished().then(deliver)),
+    sendAgain: () => onceSignedIn(() => deliver(lastSent.current)),
   };
 };

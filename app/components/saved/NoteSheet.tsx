@@ -16,7 +16,7 @@ const NoteSheet = ({cadastralRef, isVisible, onClose}: Props) => {
   const [draft, setDraft] = useState<string>();
   const [offersDiscard, setOffersDiscard] = useState(false);
   const text = draft ?? note;
-  const length = `${text.trim().length} / ${MAX_NOTE_LENGTH}`;
+  const length = `${[...text.trim()].length} / ${MAX_NOTE_LENGTH}`;
   const obstacle = noteSchema.safeParse(text).success
     ? blockedReason
     : t('note.tooLong', {length});

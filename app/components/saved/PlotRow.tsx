@@ -1,7 +1,6 @@
 import type {Plot} from '@lopin/domain/plot';
 import {plotHeading, plotName} from '@lopin/domain/wording/plotHeading';
 import {useFormat, useLanguage} from '../../i18n/useLanguage';
-import {useAppNavigation} from '../../navigation/routes';
 import PlotCard from '../../ui/PlotCard';
 import type {DeleteAction} from './SwipeToDelete';
 
@@ -9,23 +8,24 @@ type Props = DeleteAction & {
   cadastralRef: string;
   /** Null for a plot saved on another phone, until its sheet has been fetched. */
   plot: Plot | null;
-  when: string;
+  /** When it was saved or viewed. */
+  instant: string;
+  onPress: () => void;
 };
 
-const PlotRow = ({cadastralRef, plot, when, ...deleteAction}: Props) => {
-  const navigation = useAppNavigation();
+const PlotRow = ({cadastralRef, plot, instant, ...card}: Props) => {
   const language = useLanguage();
   const format = useFormat();
   const {title, subtitle} = plot
     ? plotHeading(plot, language)
     : {title: plotName(cadastralRef, language), subtitle: cadastralRef};
+  const date = format.shortDate(instant);
   return (
     <PlotCard
-      {...deleteAction}
+      {...card}
       outline={plot?.geometry ?? null}
       title={title}
-      lines={[subtitle, plot ? `${format.area(plot.areaM2)} · ${when}` : when]}
-      onPress={() => navigation.navigate('PlotSheet', {cadastralRef})}
+      lines={[subtitle, plot ? `${format.area(plot.areaM2)} · ${date}` : date]}
     />
   );
 };

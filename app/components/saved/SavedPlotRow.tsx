@@ -2,7 +2,7 @@ import type {SavedPlot} from '@lopin/domain/saved';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useFormat} from '../../i18n/useLanguage';
+import {useAppNavigation} from '../../navigation/routes';
 import {colors, radius, space, TOUCH_TARGET} from '../../styles/tokens';
 import Icon from '../../ui/Icon';
 import Tap from '../../ui/Tap';
@@ -17,25 +17,29 @@ type Props = {item: SavedPlot};
 
 const SavedPlotRow = ({item: {plotRef, note, savedAt}}: Props) => {
   const {t} = useTranslation('saved');
-  const format = useFormat();
+  const navigation = useAppNavigation();
   const plot = useCachedPlot(plotRef);
   const {toggle, error, blockedReason} = useSavedPlot(plotRef);
   const [isEditing, setIsEditing] = useState(false);
 
+  const handleOpen = () =>
+    navigation.navigate('PlotSheet', {cadastralRef: plotRef});
+
   return (
     <View>
       <SwipeToDelete onDelete={toggle} disabled={!!blockedReason} error={error}>
-        {deleteAction => (
+        {({deleteAction, unlessSwiping}) => (
           <View style={styles.item}>
             <PlotRow
               {...deleteAction}
               cadastralRef={plotRef}
               plot={plot}
-              when={t('plots.savedOn', {date: format.shortDate(savedAt)})}
+              onPress={unlessSwiping(handleOpen)}
+              instant={savedAt}
             />
             <Tap
               aria-label={note ? t('note.edit', {note}) : t('note.add')}
-              onPress={() => setIsEditing(true)}
+              onPress={unlessSwiping(() => setIsEditing(true))}
               style={styles.note}>
               <Icon name="pencil-outline" size={18} color="muted" />
               <Text

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import Screen from '../../common/Screen';
 import {useFailureText} from '../../i18n/useFailureText';
-import {useFormat} from '../../i18n/useLanguage';
+import type {ScreenProps} from '../../navigation/routes';
 import {useIsOnline} from '../../redux/hooks';
 import type {RecentPlot} from '../../redux/recentSlice';
 import {space} from '../../styles/tokens';
@@ -22,9 +22,8 @@ type Item = SavedPlot | SavedSearch | RecentPlot;
 
 const keyOf = (item: Item) => ('id' in item ? item.id : item.plot.cadastralRef);
 
-const SavedScreen = () => {
+const SavedScreen = ({navigation}: ScreenProps<'Saved'>) => {
   const {t} = useTranslation(['saved', 'common']);
-  const format = useFormat();
   const failureText = useFailureText();
   const isOnline = useIsOnline();
   const lists = useSavedLists();
@@ -38,11 +37,13 @@ const SavedScreen = () => {
     if ('name' in item) {
       return <SavedSearchRow item={item} />;
     }
+    const {cadastralRef} = item.plot;
     return (
       <PlotRow
-        cadastralRef={item.plot.cadastralRef}
+        cadastralRef={cadastralRef}
         plot={item.plot}
-        when={t('recent.viewedOn', {date: format.shortDate(item.viewedAt)})}
+        instant={item.viewedAt}
+        onPress={() => navigation.navigate('PlotSheet', {cadastralRef})}
       />
     );
   };

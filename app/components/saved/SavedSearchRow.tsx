@@ -28,6 +28,7 @@ const SavedSearchRow = ({item}: Props) => {
   const {icon, area, filters} = describe(item);
   const isOffline = !!blockedReason;
 
+  const handleRun = () => run(searchRequestSchema.parse(item), item.name);
   const handleDelete = async () => {
     setIsEditing(false);
     if (await attempt(deleteSearch(item.id))) {
@@ -38,12 +39,12 @@ const SavedSearchRow = ({item}: Props) => {
   return (
     <View>
       <SwipeToDelete onDelete={handleDelete} disabled={isOffline} error={error}>
-        {deleteAction => (
+        {({deleteAction, unlessSwiping}) => (
           <Card style={styles.card}>
             <Tap
               {...deleteAction}
               disabled={isOffline}
-              onPress={() => run(searchRequestSchema.parse(item), item.name)}
+              onPress={unlessSwiping(handleRun)}
               style={styles.search}>
               <View style={styles.tile}>
                 <Icon name={icon} color="accentText" />
@@ -69,7 +70,7 @@ const SavedSearchRow = ({item}: Props) => {
               color="muted"
               label={t('searches.edit', {name: item.name})}
               disabled={isOffline}
-              onPress={() => setIsEditing(true)}
+              onPress={unlessSwiping(() => setIsEditing(true))}
             />
           </Card>
         )}

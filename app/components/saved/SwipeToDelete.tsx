@@ -2,8 +2,10 @@ import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type AccessibilityProps} from 'react-native';
 import Swipeable, {
+  SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {type SharedValue} from 'react-native-reanimated';
 import {colors, radius, space} from '../../styles/tokens';
 import Banner from '../../ui/Banner';
 import Icon from '../../ui/Icon';
@@ -16,30 +18,47 @@ export type DeleteAction = Pick<
   'accessibilityActions' | 'onAccessibilityAction'
 >;
 
+type RowTools = {
+  /** Offers the same deletion to a screen reader. */
+  deleteAction: DeleteAction;
+  /** The row follows the pointer, so the end of a swipe can look like a press. */
+  unlessSwiping: (onPress: () => void) => () => void;
+};
+
 type Props = {
   onDelete: () => Promise<unknown>;
   disabled: boolean;
   error: string | null;
-  /** Gets the props that offer the same deletion to a screen reader. */
-  children: (action: DeleteAction) => ReactNode;
+  children: (tools: RowTools) => ReactNode;
 };
 
 const SwipeToDelete = ({onDelete, disabled, error, children}: Props) => {
   const {t} = useTranslation('saved');
   const row = useRef<SwipeableMethods>(null);
+  const isSwiping = useRef(false);
 
   const handleDelete = async () => {
     await onDelete();
     // Still there only if the deletion failed.
     row.current?.close();
   };
-  const renderAction = () => (
-    <View aria-hidden style={styles.action}>
+  const tools: RowTools = {
+    deleteAction: {
+      accessibilityActions: disabled
+        ? []
+        : [{name: 'delete', label: t('delete')}],
+      onAccessibilityAction: ({nativeEvent}) =>
+        nativeEvent.actionName === 'delete' && handleDelete(),
+    },
+    unlessSwiping: onPress => () => isSwiping.current || onPress(),
+  };
+  const renderAction = (opacity: SharedValue<number>) => (
+    <Animated.View aria-hidden style={[styles.action, {opacity}]}>
       <Icon name="trash-can-outline" color="surface" />
       <Text variant="badge" color="surface">
         {t('delete')}
       </Text>
-    </View>
+    </Animated.View>
   );
 
   return (
@@ -50,15 +69,13 @@ const SwipeToDelete = ({onDelete, disabled, error, children}: Props) => {
         rightThreshold={ACTION_WIDTH * 0.8}
         overshootRight={false}
         renderRightActions={renderAction}
-        onSwipeableWillOpen={handleDelete}
+        onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+        onSwipeableClose={() => (isSwiping.current = false)}
+        onSwipeableWillOpen={direction =>
+          direction === SwipeDirection.LEFT && handleDelete()
+        }
         containerStyle={styles.row}>
-        {children({
-          accessibilityActions: disabled
-            ? []
-            : [{name: 'delete', label: t('delete')}],
-          onAccessibilityAction: ({nativeEvent}) =>
-            nativeEvent.actionName === 'delete' && handleDelete(),
-        })}
+        {children(tools)}
       </Swipeable>
       {!!error && <Banner tone="danger" message={error} />}
     </View>

@@ -44,11 +44,11 @@ export default {
       },
       {
         title: 'What reaches others',
-        text: 'Addresses that you type reach the national geocoder (IGN) through our server, and so does a plot’s position for the risk, noise and planning services. They see our server, not you. When you share a listing, our server may read its page once, and keeps neither page nor link. Our mail provider carries your sign-in codes. Apple or Google draws the base map and street imagery, and so sees the area shown.',
+        text: 'Addresses that you type reach the national geocoder (IGN) through our server, with the centre of your map. The risk, noise and planning services receive a plot’s position in the same way. They see our server, not you.\n\nWhen you share a listing, our server may read its page once, and keeps neither page nor link. Our mail provider carries your sign-in codes. Apple or Google draws the base map and street imagery, and so sees the area shown.',
       },
       {
         title: 'Your position',
-        text: 'With your permission, it centres the map, ranks nearby addresses first and can start a search. It is stored only if you save a search that starts from it.',
+        text: 'With your permission, it centres the map and can start a search. It is stored only if you save a search that starts from it.',
       },
       {
         title: 'Your account',

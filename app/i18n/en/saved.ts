@@ -2,7 +2,7 @@ export default {
   lists: 'Which list',
   delete: 'Delete',
   undo: 'Undo',
-  offline: 'Saved items cannot be changed offline.',
+  offline: 'You are offline, so saved items cannot be changed.',
   limitReached:
     'An account holds {{plots}} plots and {{searches}} searches. Delete some to save more.',
   swipeHint: 'Swipe left to delete.',
@@ -16,7 +16,6 @@ export default {
       'Save a plot from its sheet to find it here, with your notes, even offline.',
     saved: 'Plot saved',
     deleted: 'Plot removed from Saved',
-    savedOn: 'Saved {{date}}',
   },
   note: {
     add: 'Add a note',
@@ -46,6 +45,5 @@ export default {
     emptyTitle: 'Nothing viewed yet',
     emptyMessage:
       'The last {{max}} plots that you open stay here, even offline and without an account.',
-    viewedOn: 'Viewed {{date}}',
   },
 };

@@ -26,7 +26,7 @@ export default {
       'Auto follows the phone. Reports and sign-in emails use this language too.',
   },
   analytics: 'Share usage analytics',
-  analyticsDetail: 'Daily totals only, with no name, place or plot.',
+  analyticsDetail: 'Daily totals: no name, place or plot.',
   clearCache: 'Clear cache',
   clearCacheDetail:
     'Removes Recent and the offline sheets. Saved plots download again.',

@@ -3,7 +3,7 @@ import type en from '../en/account';
 export default {
   signIn: 'Se connecter',
   prompt: {
-    title: 'Connectez-vous pour enregistrer',
+    title: 'Connexion requise',
     message:
       'Un compte gratuit conserve vos parcelles, notes et recherches, sur tous vos téléphones et hors ligne.',
     accept: 'Continuer par e-mail',

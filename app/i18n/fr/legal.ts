@@ -46,11 +46,11 @@ export default {
       },
       {
         title: 'Ce qui parvient à des tiers',
-        text: 'Les adresses que vous saisissez parviennent au géocodeur national (IGN) par notre serveur, tout comme la position d’une parcelle aux services des risques, du bruit et de l’urbanisme. Ils voient notre serveur, pas vous. Quand vous partagez une annonce, notre serveur peut en lire la page une fois, sans garder ni page ni lien. Notre prestataire de messagerie achemine vos codes de connexion. Apple ou Google fournit le fond de carte et les vues de rue, et voit donc la zone affichée.',
+        text: 'Les adresses que vous saisissez parviennent au géocodeur national (IGN) par notre serveur, avec le centre de votre carte. Les services des risques, du bruit et de l’urbanisme reçoivent de même la position d’une parcelle. Ils voient notre serveur, pas vous.\n\nQuand vous partagez une annonce, notre serveur peut en lire la page une fois, sans garder ni page ni lien. Notre prestataire de messagerie achemine vos codes de connexion. Apple ou Google fournit le fond de carte et les vues de rue, et voit donc la zone affichée.',
       },
       {
         title: 'Votre position',
-        text: 'Avec votre accord, elle centre la carte, fait remonter les adresses proches et peut servir de départ à une recherche. Elle n’est conservée que si vous enregistrez une recherche qui en part.',
+        text: 'Avec votre accord, elle centre la carte et peut servir de départ à une recherche. Elle n’est conservée que si vous enregistrez une recherche qui en part.',
       },
       {
         title: 'Votre compte',

@@ -18,7 +18,6 @@ export default {
       'Enregistrez une parcelle depuis sa fiche pour la retrouver ici, avec vos notes, même hors ligne.',
     saved: 'Parcelle enregistrée',
     deleted: 'Parcelle retirée des favoris',
-    savedOn: 'Ajoutée le {{date}}',
   },
   note: {
     add: 'Ajouter une note',
@@ -49,6 +48,5 @@ export default {
     emptyTitle: 'Aucune parcelle consultée',
     emptyMessage:
       'Les {{max}} dernières parcelles ouvertes restent ici, même hors ligne et sans compte.',
-    viewedOn: 'Vue le {{date}}',
   },
 } satisfies typeof en;

@@ -1,8 +1,8 @@
 import type en from '../en/settings';
 
 export default {
-  guest: 'Vous naviguez sans compte',
-  whySignIn: 'Connectez-vous pour enregistrer parcelles et recherches.',
+  guest: 'Mode invité',
+  whySignIn: 'Connectez-vous pour garder vos favoris.',
   memberSince: 'Compte créé en {{month}}',
   groups: {
     plan: 'Abonnement',
