@@ -1,4 +1,5 @@
 import {createRequire} from 'node:module';
+import {setImmediate} from 'node:timers/promises';
 import {
   centreOf,
   metresPerDegree,
@@ -115,11 +116,13 @@ export const startTile = (tile: Tile) => {
       context.fillText(text, x, baseline);
     },
 
-    toPng: (): Uint8Array =>
-      toPalettePng(
-        context.getImageData(0, 0, TILE_PIXELS, TILE_PIXELS).data,
-        TILE_PIXELS,
-      ),
+    toPng: async (): Promise<Uint8Array> => {
+      const {data} = context.getImageData(0, 0, TILE_PIXELS, TILE_PIXELS);
+      const png = toPalettePng(data, TILE_PIXELS);
+      // Earlier tiles' pixels are freed only when the event loop turns, and a busy worker's never does.
+      await setImmediate();
+      return png;
+    },
   };
 };
 

@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import {createRandom} from '../../../dev/town/random';
 import {createDrawingQueue} from '../../../server/tiles/drawingQueue';
 import {toPalettePng} from '../../../server/tiles/palettePng';
+import {startTile} from '../../../server/tiles/pen';
 import {decode} from '../../support/pixels';
 
 const SIDE = 64;
@@ -39,4 +40,12 @@ test('a tile that nobody waits for any more is not drawn', async t => {
   map.abort();
   await Promise.allSettled(tiles);
   assert.equal(draw.mock.callCount(), 2);
+});
+
+test('a thread that draws without a pause keeps no tile’s megabyte of pixels', async () => {
+  const before = process.memoryUsage.rss();
+  for (let x = 0; x < 500; x++) {
+    await startTile({z: 15, x, y: 0}).toPng();
+  }
+  assert.ok(process.memoryUsage.rss() - before < 350 * 2 ** 20);
 });
