@@ -139,7 +139,7 @@ export const ensureCity = ({seed}: {seed: number}) =>
     return writeSites(dir, today, seed, [city], 50_000);
   });
 
-/** A data folder of sales alone, near a million rows: one town's plots, sold anew under many names. */
+/** A data folder of sales alone, some 600,000 rows: one town's plots, sold anew under many names. */
 export const ensureSalesFiles = ({seed}: {seed: number}) =>
   ensureGenerated(`sales-${seed}`, async (dir, today) => {
     const registrar = createRegistrar(today, seed);
