@@ -8,7 +8,7 @@ import {ApiError} from '../http/ApiError';
 import type {TownMatch} from './gazetteer';
 
 /** A reference whose municipality is settled; its prefix may still be open. */
-export type PlotQuery = Omit<TypedRef, 'place'> & {communeCode: string};
+type PlotQuery = Omit<TypedRef, 'place'> & {communeCode: string};
 
 const DEPARTMENTS_WITH_NUMBERED_SECTIONS = ['57', '67', '68'];
 const NO_PREFIX = '000';

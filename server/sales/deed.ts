@@ -3,7 +3,7 @@ import type {SaleRow} from '../sources/saleRow';
 
 export type DeedRow = Omit<SaleRow, 'point'>;
 export type DeedRows<Row = DeedRow> = [Row, ...Row[]];
-export type Deed = Omit<Sale, 'plotRef'>;
+type Deed = Omit<Sale, 'plotRef'>;
 
 const MAIN_UNIT_TYPES: UnitType[] = ['house', 'flat', 'business'];
 /** Those that the official statistics keep: an exchange's value is no market price. */
@@ -16,7 +16,7 @@ const LAND_MARKET_NATURES: Sale['nature'][] = [
 // A transfer for a token euro is a gift.
 const TOKEN_PRICE = 1;
 
-export const groupRows = <Row>(
+const groupRows = <Row>(
   rows: Row[],
   keyOf: (row: Row) => string,
 ): DeedRows<Row>[] => {

@@ -9,10 +9,10 @@ import {readOutline} from './readOutline';
 import {SourceError} from './SourceError';
 
 /** Paris, Lyon and Marseille are listed beside their arrondissements. */
-export type Boundary = {code: string; name: string; outline: Outline};
+type Boundary = {code: string; name: string; outline: Outline};
 
 /** How far an outline may stray from the true border. The 5 m file is too heavy for a first tap. */
-export const BOUNDARY_TOLERANCE_M = 50;
+const BOUNDARY_TOLERANCE_M = 50;
 const YEARS_TRIED = 3;
 
 const fileSchema = z.object({features: z.array(z.unknown()).min(1)});

@@ -30,7 +30,7 @@ type Call = CallOptions & {
   accept?: number[];
 };
 
-export type Reply<Body> = {
+type Reply<Body> = {
   status: number;
   /** Empty when absent. */
   header: (name: string) => string;
@@ -203,5 +203,3 @@ export const createHttpClient = ({
 
   return {read, json, stream};
 };
-
-export type HttpClient = ReturnType<typeof createHttpClient>;

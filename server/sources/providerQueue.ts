@@ -3,7 +3,7 @@ import type {SourceName} from './baseUrls';
 import {SourceError} from './SourceError';
 
 /** A provider's published limit, for one IP address. */
-export type RateLimit = {calls: number; perMs: number};
+type RateLimit = {calls: number; perMs: number};
 
 /**
  * The HTTP thread, the server's loader and a command's loader may all call one
@@ -11,9 +11,12 @@ export type RateLimit = {calls: number; perMs: number};
  */
 export const LIMIT_SHARES = {requests: 0.4, loader: 0.3};
 
+const partOf = (count: number, share: number) =>
+  Math.max(1, Math.floor(count * share));
+
 export const shareOf = (limit: RateLimit, share: number): RateLimit => ({
   ...limit,
-  calls: Math.floor(limit.calls * share),
+  calls: partOf(limit.calls, share),
 });
 
 export type QueueSettings = {
@@ -36,14 +39,11 @@ export type Turn = {
 const JITTER_MARGIN_MS = 150;
 // Past this, failing at once serves a caller better than waiting.
 const LONGEST_PAUSE_MS = 10_000;
+// The rest of a limit is kept for users, who would otherwise wait out a spent minute.
+const BACKGROUND_SHARE = 0.75;
 
-export const createProviderQueue = ({
-  source,
-  limit,
-  concurrency = 8,
-  maxQueued = 200,
-}: QueueSettings) => {
-  const queue = new PQueue({
+const pacedQueue = (concurrency: number, limit?: RateLimit) =>
+  new PQueue({
     concurrency,
     ...(limit && {
       intervalCap: limit.calls,
@@ -51,6 +51,18 @@ export const createProviderQueue = ({
       strict: true,
     }),
   });
+
+export const createProviderQueue = ({
+  source,
+  limit,
+  concurrency = 8,
+  maxQueued = 200,
+}: QueueSettings) => {
+  const queue = pacedQueue(concurrency, limit);
+  const backgroundLane = pacedQueue(
+    partOf(concurrency, BACKGROUND_SHARE),
+    limit && shareOf(limit, BACKGROUND_SHARE),
+  );
   let quietUntil = 0;
   let resume: NodeJS.Timeout | undefined;
 
@@ -60,29 +72,37 @@ export const createProviderQueue = ({
     }
   };
 
+  const enqueue = async <Value>(
+    lane: PQueue,
+    call: () => Promise<Value>,
+    {signal, isBackground}: Turn,
+  ): Promise<Value> => {
+    const priority = isBackground ? 0 : 1;
+    signal?.throwIfAborted();
+    refuseWhileQuiet();
+    if (lane.sizeBy({priority}) >= maxQueued) {
+      throw new SourceError(source, 'too many calls are waiting');
+    }
+    // The queue hears of an abort only while the call waits; then the call answers for itself.
+    const waiting = new AbortController();
+    const leave = () => waiting.abort(signal?.reason);
+    signal?.addEventListener('abort', leave, {once: true});
+    return lane.add(
+      () => {
+        signal?.removeEventListener('abort', leave);
+        refuseWhileQuiet();
+        return call();
+      },
+      {priority, signal: waiting.signal},
+    );
+  };
+
   return {
-    add: async <Value>(
-      call: () => Promise<Value>,
-      {signal, isBackground}: Turn,
-    ): Promise<Value> => {
-      const priority = isBackground ? 0 : 1;
-      signal?.throwIfAborted();
-      refuseWhileQuiet();
-      if (queue.sizeBy({priority}) >= maxQueued) {
-        throw new SourceError(source, 'too many calls are waiting');
-      }
-      // The queue hears of an abort only while the call waits; then the call answers for itself.
-      const waiting = new AbortController();
-      const leave = () => waiting.abort(signal?.reason);
-      signal?.addEventListener('abort', leave, {once: true});
-      return queue.add(
-        () => {
-          signal?.removeEventListener('abort', leave);
-          refuseWhileQuiet();
-          return call();
-        },
-        {priority, signal: waiting.signal},
-      );
+    add: <Value>(call: () => Promise<Value>, turn: Turn): Promise<Value> => {
+      const takeTurn = () => enqueue(queue, call, turn);
+      return turn.isBackground
+        ? enqueue(backgroundLane, takeTurn, turn)
+        : takeTurn();
     },
 
     /** Sends nothing for this long, as a 429 asks. */

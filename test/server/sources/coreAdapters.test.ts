@@ -155,6 +155,12 @@ describe('core adapters', () => {
     await assert.rejects(read(['id;voie', '1;2']), /no column numero/);
   });
 
+  it('refuses a blank sales file, which would read as a year without sales', async () => {
+    writeFileSync(join(dataDir, 'sales/full-2024.csv.gz'), gzipSync(''));
+    const [blank] = await sources.salesFiles.list();
+    await assert.rejects(collect(sources.salesFiles.rowsOf(blank!)), /blank/);
+  });
+
   it('follows the certificates’ pages to the last, which is empty', async () => {
     const {items} = await collect(sources.certificates.ofMunicipality(CITY));
     assert.equal(new Set(items.map(({id}) => id)).size, 10_000);

@@ -144,6 +144,21 @@ describe('the HTTP client', {concurrency: true}, () => {
     assert.deepEqual(paths(), ['/held', '/user', '/background']);
   });
 
+  it('keeps part of a limit for users, however much background work waits', async t => {
+    const {get, paths} = await setUp(t, ok, {
+      limit: {calls: 4, perMs: 600_000},
+    });
+    const leaving = new AbortController();
+    const [first, second, third, fourth] = Array.from({length: 4}, () =>
+      get('/background', {isBackground: true, signal: leaving.signal}),
+    );
+    await Promise.all([first, second, third]);
+    await get('/user');
+    leaving.abort();
+    await assert.rejects(fourth!, {name: 'AbortError'});
+    assert.deepEqual(paths(), [...Array(3).fill('/background'), '/user']);
+  });
+
   for (const finishesOnceSent of [false, true]) {
     it(`${finishesOnceSent ? 'can finish' : 'drops'} a call aborted after it was sent`, async t => {
       const {get, calls, nextCall} = await setUp(t, holding, {
