@@ -166,7 +166,7 @@ export const PLOT_FILTERS = [
   'pool',
   'zoneType',
 ] as const;
-export type PlotFilter = (typeof PLOT_FILTERS)[number];
+type PlotFilter = (typeof PLOT_FILTERS)[number];
 
 /** The filters in use that only a plot can meet, not a lone certificate. */
 export const plotFiltersOf = (filters: SearchFilters): PlotFilter[] => {

@@ -13,7 +13,6 @@ const certificateSchema = energyCertSchema.pick({
   dwellingType: true,
   livingAreaM2: true,
 });
-export type RowCertificate = z.infer<typeof certificateSchema>;
 
 const rowSchema = z.object({
   communeCode: z.string(),
@@ -47,9 +46,8 @@ const unresolvedRowSchema = rowSchema.extend({
   certificate: certificateSchema,
   uncheckedFilters: z.array(z.enum(PLOT_FILTERS)),
 });
-export type UnresolvedRow = z.infer<typeof unresolvedRowSchema>;
 
-export type SearchRow = PlotRow | UnresolvedRow;
+export type SearchRow = PlotRow | z.infer<typeof unresolvedRowSchema>;
 
 /** Counts municipalities, or the arrondissements of Paris, Lyon and Marseille. */
 const coverageSchema = z.object({
@@ -60,7 +58,7 @@ const coverageSchema = z.object({
   final: z.boolean(),
   /** No municipality left out could change the rows. If one could, asking again searches further. */
   complete: z.boolean(),
-  /** Every row's address and ratings were looked up; `withDetails` makes sure of it. */
+  /** Every row's address and ratings were looked up; if not, `?load=details` loads them. */
   detailed: z.boolean(),
 });
 export type Coverage = z.infer<typeof coverageSchema>;

@@ -22,7 +22,8 @@ type Search = {
   request: SearchRequest;
   area: SearchArea;
   cap: number;
-  withDetails: boolean;
+  /** Loads the addresses and ratings of the rows, rather than more municipalities. */
+  loadsDetails: boolean;
 };
 
 const SEARCH_TASK = new URL('./query/searchTask.ts', import.meta.url);
@@ -53,9 +54,10 @@ export const createSearch = (services: Services) => {
   });
 
   const advance = async (search: Search, run: SearchRun) => {
-    const {request, area, cap, withDetails} = search;
+    const {request, area, cap, loadsDetails} = search;
     const parts = partsFor(request);
     const job = {...area, filters: request.filters, sort: sortOf(request)};
+    const mayStopEarly = job.sort === 'distance' || job.sort === 'reference';
     const deadline = performance.now() + PATIENCE_MS;
     for (;;) {
       // Addresses placed while the worker reads would be missing from its rows.
@@ -66,10 +68,10 @@ export const createSearch = (services: Services) => {
         parts,
         now: clock.now(),
       });
-      const progress =
-        run.load(found.missing, parts) ??
-        run.load(withDetails ? found.undetailed : [], ['certificates']) ??
-        run.resolve(found.unplaced);
+      const progress = loadsDetails
+        ? run.load(found.undetailed, ['certificates'])
+        : (run.load(found.missing, parts, mayStopEarly) ??
+          run.resolve(found.unplaced));
       if (!progress && !mayBeOutdated) {
         return {found, final: true};
       }
@@ -91,8 +93,8 @@ export const createSearch = (services: Services) => {
   };
 
   return async (search: Search) => {
-    const {request, area, cap} = search;
-    const key = JSON.stringify([{...request, labels: null}, cap]);
+    const {request, area, cap, loadsDetails} = search;
+    const key = JSON.stringify([{...request, labels: null}, cap, loadsDetails]);
     const run = runs.memo(key);
     const {found, final} = await advance(search, run);
     if (final) {

@@ -69,7 +69,7 @@ export const searchRoutes = (app: Api, services: Services): void => {
     {
       schema: {
         summary: 'Finds plots in municipalities or in a travel zone',
-        querystring: z.object({withDetails: z.stringbool().default(false)}),
+        querystring: z.object({load: z.literal('details').optional()}),
         body: searchRequestSchema,
         response: {200: searchAnswerSchema},
       },
@@ -88,7 +88,7 @@ export const searchRoutes = (app: Api, services: Services): void => {
         request: body,
         area,
         cap: RESULT_CAPS[viewer.isPro ? 'pro' : 'free'],
-        withDetails: query.withDetails,
+        loadsDetails: query.load === 'details',
       });
       // The two large fields are JSON already.
       const zone = outlineJson ? `"zone":${outlineJson},` : '';

@@ -35,9 +35,10 @@ export const createSearchRun = (services: Services) => {
     );
   };
 
-  const load = (codes: string[], parts: Part[]) => {
-    // One at first, since the nearest municipality often settles the answer.
-    const room = Math.min(MAX_LOADS_AT_ONCE, 1 + started.size - loading.size);
+  /** When the first codes may settle the answer, loads start one at a time. */
+  const load = (codes: string[], parts: Part[], mayStopEarly = false) => {
+    const finished = mayStopEarly ? started.size - loading.size : Infinity;
+    const room = Math.min(MAX_LOADS_AT_ONCE, 1 + finished);
     for (const code of codes) {
       const isAllowed =
         started.has(code) || started.size < MAX_NEW_MUNICIPALITIES;

@@ -22,6 +22,7 @@ const ResultsScreen = ({route, navigation}: ScreenProps<'Results'>) => {
   const results = useResults(request);
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const {answer, isFinal} = results;
+  const isSettled = isFinal && !results.missingDetails?.isSearching;
   const found = answer && t('results.count', {count: answer.count});
   const count = found && !isFinal ? t('results.soFar', {found}) : found;
 
@@ -30,21 +31,23 @@ const ResultsScreen = ({route, navigation}: ScreenProps<'Results'>) => {
       title={count ?? savedName ?? t('results.title')}
       actions={
         <>
-          <ExportButton rows={(isFinal && answer?.items) || []} />
+          <ExportButton rows={(isSettled && answer?.items) || []} />
           <SaveButton request={request} />
         </>
       }>
       {(answer || results.isSearching) && (
         <View style={styles.toolbar}>
-          <Segments
-            label={t('results.view')}
-            options={VIEWS.map(value => ({
-              value,
-              label: t(`results.${value}`),
-            }))}
-            value={view}
-            onChange={setView}
-          />
+          <View style={styles.views}>
+            <Segments
+              label={t('results.view')}
+              options={VIEWS.map(value => ({
+                value,
+                label: t(`results.${value}`),
+              }))}
+              value={view}
+              onChange={setView}
+            />
+          </View>
           <SortChip
             request={request}
             onChange={sort =>
@@ -73,11 +76,12 @@ const ResultsScreen = ({route, navigation}: ScreenProps<'Results'>) => {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  views: {flexGrow: 1},
   noAnswer: {flexGrow: 1, padding: space.lg},
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

@@ -141,6 +141,7 @@ export default {
       'Searched {{ready}} of {{total}} municipalities, nearest first. The others could change these results.',
     further: 'Search further',
     failed: 'Not searched, because their data did not load: {{names}}.',
+    detailing: 'Loading addresses and ratings…',
     undetailed: 'Addresses and ratings are not loaded for all these plots.',
     loadDetails: 'Load them',
   },

@@ -148,6 +148,7 @@ export default {
       'Communes parcourues : {{ready}} sur {{total}}, les plus proches d’abord. Les autres pourraient changer ces résultats.',
     further: 'Chercher plus loin',
     failed: 'Données non chargées, donc absentes de la recherche : {{names}}.',
+    detailing: 'Chargement des adresses et des DPE…',
     undetailed:
       'Les adresses et les DPE ne sont pas chargés pour toutes ces parcelles.',
     loadDetails: 'Les charger',
@@ -157,7 +158,7 @@ export default {
     label: 'Tri : {{order}}',
     distance: 'Les plus proches',
     area: 'Les plus grandes',
-    newest: 'DPE les plus récents',
+    newest: 'DPE récents',
     reference: 'Par référence',
   },
   row: {

@@ -2,9 +2,9 @@ import type {SearchRequest} from '@lopin/domain/search';
 import type {SearchAnswer} from '@lopin/domain/searchAnswer';
 import {api} from './api';
 
-type Question = {
+export type Question = {
   request: SearchRequest;
-  withDetails: boolean;
+  load?: 'details';
   /** Not sent: it keeps a Pro answer from outliving the pass. */
   isPro: boolean;
 };
@@ -12,10 +12,10 @@ type Question = {
 export const searchApi = api.injectEndpoints({
   endpoints: build => ({
     search: build.query<SearchAnswer, Question>({
-      query: ({request, withDetails}) => ({
+      query: ({request, load}) => ({
         method: 'POST',
         url: '/search',
-        params: withDetails ? {withDetails} : undefined,
+        params: {load},
         data: {...request, labels: undefined},
       }),
       providesTags: ['Entitlement'],

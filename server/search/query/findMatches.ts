@@ -31,6 +31,10 @@ export const stopsOf = ({codes, sort, zone}: SearchJob): Stop[] =>
     })
     .sort((one, other) => one.bestKey - other.bestKey || 0);
 
+/** They do when a filter cannot be checked on them, or the sort cannot place them. */
+const unresolvedComeLast = ({filters, sort}: SearchJob) =>
+  plotFiltersOf(filters).length > 0 || sort === 'area' || sort === 'reference';
+
 /** The first `cap + 1` matches in these municipalities; the extra one tells that more exist. */
 export const findMatches = (db: Db, job: SearchJob, stops: Stop[]): Match[] => {
   const zone = job.zone && unpackZone(job.zone);
@@ -87,7 +91,3 @@ export const findMatches = (db: Db, job: SearchJob, stops: Stop[]): Match[] => {
   const last = bestOf([unresolved], size - first.length);
   return [...first, ...last.map(match => ({...match, key: Infinity}))];
 };
-
-/** They do when a filter cannot be checked on them, or the sort cannot place them. */
-const unresolvedComeLast = ({filters, sort}: SearchJob) =>
-  plotFiltersOf(filters).length > 0 || sort === 'area' || sort === 'reference';

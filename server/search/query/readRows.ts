@@ -1,11 +1,7 @@
 import {splitRef} from '@lopin/domain/cadastralRef';
 import type {Point} from '@lopin/domain/geo';
 import {plotFiltersOf} from '@lopin/domain/search';
-import type {
-  PlotRow,
-  RowCertificate,
-  SearchRow,
-} from '@lopin/domain/searchAnswer';
+import type {PlotRow, SearchRow} from '@lopin/domain/searchAnswer';
 import {IDS_PER_MUNICIPALITY, refOfPlotId} from '../../atlas/ids';
 import type {Db} from '../../atlas/database';
 import {pointOrNull} from '../../atlas/read/certificates';
@@ -43,6 +39,26 @@ const rowsOf = (table: string) => `
   json_each(:ids) CROSS JOIN ${table} ON ${table}.id = value
   CROSS JOIN (SELECT id AS first_id, code, name FROM municipalities)
     ON first_id = value - value % ${IDS_PER_MUNICIPALITY}`;
+
+const toPlotRow = (row: StoredPlot): PlotRow => {
+  const cadastralRef = refOfPlotId(row.id);
+  return {
+    status: 'resolved',
+    cadastralRef,
+    communeCode: splitRef(cadastralRef).communeCode,
+    communeName: row.communeName,
+    address: row.address,
+    distanceM: row.distanceM,
+    centroid: {lat: row.lat, lon: row.lon},
+    geometry: decodeOutline(row.outline),
+    areaM2: row.areaM2,
+    buildingCount: row.buildingCount,
+    builtAreaM2: row.builtAreaM2,
+    poolCount: row.poolCount,
+    zoneType: row.zoneType,
+    certificate: row.certificate && JSON.parse(row.certificate),
+  };
+};
 
 /** What the list shows of each match, in the same order. */
 export const readRows = (db: Db, job: SearchJob, matches: Match[]) => {
@@ -92,7 +108,7 @@ export const readRows = (db: Db, job: SearchJob, matches: Match[]) => {
       address: row.address,
       distanceM: row.distanceM,
       centroid: pointOrNull(row.lat, row.lon),
-      certificate: JSON.parse(row.certificate) as RowCertificate,
+      certificate: JSON.parse(row.certificate),
       uncheckedFilters,
     };
   });
@@ -101,24 +117,4 @@ export const readRows = (db: Db, job: SearchJob, matches: Match[]) => {
       address && !isPlaced ? [{communeCode, addressKey, text: address}] : [],
   );
   return {rows, unplaced};
-};
-
-const toPlotRow = (row: StoredPlot): PlotRow => {
-  const cadastralRef = refOfPlotId(row.id);
-  return {
-    status: 'resolved',
-    cadastralRef,
-    communeCode: splitRef(cadastralRef).communeCode,
-    communeName: row.communeName,
-    address: row.address,
-    distanceM: row.distanceM,
-    centroid: {lat: row.lat, lon: row.lon},
-    geometry: decodeOutline(row.outline),
-    areaM2: row.areaM2,
-    buildingCount: row.buildingCount,
-    builtAreaM2: row.builtAreaM2,
-    poolCount: row.poolCount,
-    zoneType: row.zoneType,
-    certificate: row.certificate && JSON.parse(row.certificate),
-  };
 };

@@ -87,12 +87,7 @@ test('a search loads only what its filters need, unless details are asked for', 
     ),
   );
 
-  const full = await searchToTheEnd(
-    stack,
-    request,
-    undefined,
-    '?withDetails=true',
-  );
+  const full = await searchToTheEnd(stack, request, undefined, '?load=details');
   assert.deepEqual(
     [
       full.items[0].address,

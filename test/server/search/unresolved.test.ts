@@ -64,7 +64,12 @@ test('an address that fails twice is counted as unresolved, and the failure is n
 });
 
 test('a street, an unknown number or another street links no plot, and is not asked again', async t => {
-  const typed = ['Rue Haute', '999 rue Haute', '7 impasse des Hautes Vignes'];
+  const typed = [
+    'Rue Haute',
+    '999 rue Haute',
+    '7 bis rue Haute',
+    '7 impasse des Hautes Vignes',
+  ];
   const {search, geocoderCalls} = await start(t, typed);
   await search();
   assert.deepEqual(refsOf(await search()), [null, null, null]);

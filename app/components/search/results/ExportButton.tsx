@@ -27,7 +27,7 @@ const ExportButton = ({rows}: Props) => {
 
   return (
     <IconButton
-      icon={isPro ? 'table-arrow-down' : 'table-lock'}
+      icon="tray-arrow-down"
       label={t('csv.export')}
       disabled={rows.length === 0}
       onPress={

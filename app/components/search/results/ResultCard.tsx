@@ -14,22 +14,20 @@ type Props = {row: SearchRow};
 export const keyOfRow = (row: SearchRow) =>
   row.status === 'resolved' ? row.cadastralRef : row.certificate.id;
 
+const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
+
 const ResultCard = ({row}: Props) => {
   const {t} = useTranslation('search');
   const navigation = useAppNavigation();
   const language = useLanguage();
   const format = useFormat();
-  const {certificate, distanceM} = row;
+  const {certificate} = row;
 
-  const place = joined(
-    row.communeName,
-    distanceM !== null && t('row.away', {distance: format.distance(distanceM)}),
-  );
   const home =
     certificate &&
     joined(
       certificate.dwellingType && t(`dwellings.${certificate.dwellingType}`),
-      t('row.rated', {date: format.shortDate(certificate.issuedAt)}),
+      t('row.rated', {date: unbroken(format.shortDate(certificate.issuedAt))}),
     );
   const ratings = certificate && (
     <>
@@ -47,8 +45,9 @@ const ResultCard = ({row}: Props) => {
         testID="result"
         outline={null}
         title={row.address ?? t('row.noAddress')}
+        // No distance: its point may be only that of its street.
         lines={[
-          place,
+          row.communeName,
           home,
           t('row.noPlot'),
           filters && t('row.unchecked', {filters}),
@@ -63,7 +62,11 @@ const ResultCard = ({row}: Props) => {
     );
   }
 
-  const {cadastralRef} = row;
+  const {cadastralRef, distanceM} = row;
+  const place = joined(
+    row.communeName,
+    distanceM !== null && t('row.away', {distance: format.distance(distanceM)}),
+  );
   return (
     <PlotCard
       testID="result"

@@ -1,6 +1,7 @@
 import {CREDITS} from '@lopin/domain/credits';
 import type {SearchRequest} from '@lopin/domain/search';
 import type {SearchAnswer, SearchRow} from '@lopin/domain/searchAnswer';
+import {joined} from '@lopin/domain/wording/parts';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
 import {useFormat} from '../../../i18n/useLanguage';
@@ -24,22 +25,21 @@ const renderRow: ListRenderItem<SearchRow> = ({item}) => (
 );
 
 const sourcesOf = ({filters}: SearchRequest, {zone}: SearchAnswer) =>
-  [
-    CREDITS.registry,
-    CREDITS.addresses,
-    CREDITS.energy,
-    ...(filters.zoneTypes?.length ? [CREDITS.planning] : []),
-    ...(zone ? [CREDITS.roads] : []),
-  ]
-    .map(({name}) => name)
-    .join(' · ');
+  joined(
+    CREDITS.registry.name,
+    CREDITS.addresses.name,
+    CREDITS.energy.name,
+    filters.zoneTypes?.length && CREDITS.planning.name,
+    zone && CREDITS.roads.name,
+  );
 
 const ResultList = ({request, answer, results}: Props) => {
   const {t} = useTranslation('search');
   const format = useFormat();
   const summary = useSearchSummary();
   const edit = useEditSearch(request);
-  const {complete, detailed} = answer.coverage;
+  const {complete} = answer.coverage;
+  const {missingDetails} = results;
 
   return (
     <FlatList
@@ -60,17 +60,19 @@ const ResultList = ({request, answer, results}: Props) => {
               {summary.where(request)}
             </Text>
             <Text variant="small" color="muted">
-              {summary.what(request)}
+              {joined(
+                summary.what(request),
+                missingDetails?.isSearching && t('notices.detailing'),
+              )}
             </Text>
           </View>
           <Notices answer={answer} results={results} />
-          {results.isFinal && !detailed && (
+          {missingDetails && !missingDetails.isSearching && (
             <Banner
-              icon="download-outline"
               message={t('notices.undetailed')}
               action={{
                 label: t('notices.loadDetails'),
-                onPress: results.loadDetails,
+                onPress: missingDetails.askAgain,
               }}
             />
           )}
