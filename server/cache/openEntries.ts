@@ -47,16 +47,16 @@ export const openEntries = (file: string, maxBytes: number) => {
   // The limit may be lower than at the last start.
   trim();
 
+  // A source may answer after the server has closed, hence the checks of `db.open`.
   return {
     read: (key: string, now: number): StoredEntry | undefined => {
-      const entry = select.get(key);
+      const entry = db.open ? select.get(key) : undefined;
       if (entry && now - entry.usedAt > TOUCH_INTERVAL_MS) {
         touch.run(now, key);
       }
       return entry;
     },
     write: (key: string, entry: StoredEntry) => {
-      // A source may answer after the server has closed.
       if (db.open) {
         replace.run({key, ...entry});
         trim();

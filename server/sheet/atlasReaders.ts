@@ -54,20 +54,18 @@ export const atlasReaders = (atlas: Atlas) => {
   };
 
   const planning: Reader<'planning'> = async (plot, signal) => {
-    const {items, isRnu, ...part} = await untilAborted(
-      atlas.planningOf(plot),
-      signal,
-    );
-    if (items.length === 0 && !isRnu) {
-      const reason = 'planNotPublished';
-      return {status: 'empty', data: {items}, reason, ...dateOf(part)};
-    }
+    const {
+      items: zones,
+      isRnu,
+      loadedAt,
+    } = await untilAborted(atlas.planningOf(plot), signal);
+    const items =
+      isRnu && zones.length === 0 ? [nationalRules(plot.cadastralRef)] : zones;
     return {
-      status: 'ok',
-      data: {
-        items: items.length > 0 ? items : [nationalRules(plot.cadastralRef)],
-      },
-      ...dateOf({...part, editionDate: items[0]?.documentDate ?? null}),
+      status: statusOfList(items),
+      data: {items},
+      reason: items.length === 0 ? 'planNotPublished' : undefined,
+      ...dateOf({editionDate: items[0]?.documentDate ?? null, loadedAt}),
     };
   };
 

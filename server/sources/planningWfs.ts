@@ -70,7 +70,7 @@ export const createPlanningWfs = (baseUrl: string, limitShare: number) => {
   ) => {
     const names = Object.keys(fields.shape);
     const pageSchema = z.object({
-      numberMatched: z.number().optional().catch(undefined),
+      numberMatched: z.int(),
       features: z.array(
         z.object({
           geometry: z.unknown().optional(),
@@ -79,9 +79,8 @@ export const createPlanningWfs = (baseUrl: string, limitShare: number) => {
       ),
     });
 
-    const features: z.output<typeof pageSchema>['features'] = [];
-    while (features.length < MAX_FEATURES) {
-      const page = await http.json(baseUrl, pageSchema, {
+    const readPage = (paging?: {SORTBY: string; STARTINDEX: number}) =>
+      http.json(baseUrl, pageSchema, {
         signal,
         // An outline can be too long for an address.
         form: {cql_filter: filter},
@@ -94,26 +93,27 @@ export const createPlanningWfs = (baseUrl: string, limitShare: number) => {
           SRSNAME: 'CRS:84',
           PROPERTYNAME: String(withGeometry ? [...names, 'the_geom'] : names),
           COUNT: PAGE_SIZE,
-          // Paging needs an order. Municipalities have no `gid`, and fit one page.
-          ...(layer !== 'wfs_du:municipality' && {
-            SORTBY: 'gid',
-            STARTINDEX: features.length,
-          }),
+          ...paging,
         },
       });
-      features.push(...page.features);
-      const isLast =
-        page.numberMatched === undefined
-          ? page.features.length < PAGE_SIZE
-          : features.length >= page.numberMatched;
-      if (isLast) {
-        return features;
-      }
-      if (!page.features.length || (page.numberMatched ?? 0) > MAX_FEATURES) {
-        break;
-      }
+
+    const {numberMatched, features: first} = await readPage();
+    if (first.length >= numberMatched) {
+      return first;
     }
-    throw new SourceError('planning', 'pages do not add up');
+    if (numberMatched > MAX_FEATURES) {
+      throw new SourceError('planning', 'ignored the filter');
+    }
+    // Pages need an order, which not every layer has, so only a long list starts again with one.
+    const features: typeof first = [];
+    while (features.length < numberMatched) {
+      const page = await readPage({SORTBY: 'gid', STARTINDEX: features.length});
+      if (page.features.length === 0) {
+        throw new SourceError('planning', 'pages do not add up');
+      }
+      features.push(...page.features);
+    }
+    return features;
   };
 };
 

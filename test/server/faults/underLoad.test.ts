@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import {setMaxListeners} from 'node:events';
+import {after, test} from 'node:test';
+import {eventually, startTestStack} from '../../support/stack';
+
+const stack = await startTestStack({preload: []});
+after(stack.close);
+const {sheets, atlas} = stack.services;
+const FREE = {isPro: false};
+
+/** Plots that no test has asked about yet. */
+const unseen = atlas.findPlotsWithin(stack.stop('house').point, 400);
+const takeRefs = async (count: number) =>
+  (await unseen).splice(0, count).map(plot => plot.cadastralRef);
+
+const callsSince = (start: number, pattern: RegExp) =>
+  stack.faults.calls.filter(({at, url}) => at >= start && pattern.test(url));
+
+const crowd = () => {
+  const controller = new AbortController();
+  setMaxListeners(0, controller.signal);
+  return controller;
+};
+
+test('readers of one plot share one report', async () => {
+  const [ref] = await takeRefs(1);
+  const start = performance.now();
+  const replies = await Promise.all(
+    Array.from({length: 20}, () => stack.get(`/plots/${ref}/sheet/risks`)),
+  );
+  assert.ok(replies.every(({body}) => !body.data.isMunicipalityOnly));
+  assert.equal(callsSince(start, /rapport/).length, 1);
+});
+
+test('a queued report that nobody waits for is never sent', async () => {
+  const [last, ...refs] = await takeRefs(9);
+  const start = performance.now();
+  const leaving = crowd();
+  const waits = refs.map(ref =>
+    sheets.section(ref, 'risks', FREE, leaving.signal),
+  );
+  await Promise.race(waits);
+  leaving.abort();
+  await Promise.allSettled(waits);
+  await sheets.section(last!, 'risks', FREE);
+  assert.ok(callsSince(start, /rapport/).length < refs.length);
+});
+
+test('past a full queue of reports, a reader gets the municipality’s list, asked once', async () => {
+  const refs = await takeRefs(20);
+  const start = performance.now();
+  const leaving = crowd();
+  const waits = refs.map(ref =>
+    sheets.section(ref, 'risks', FREE, leaving.signal),
+  );
+  const {data} = (await waits.at(-1)) as any;
+  leaving.abort();
+  await Promise.allSettled(waits);
+  assert.equal(data.isMunicipalityOnly, true);
+  assert.equal(callsSince(start, /gaspar\/risques/).length, 1);
+});
+
+test('under load, no provider is called faster than it allows', async () => {
+  const perSecond = new Map([
+    [/^\/georisques\/resultats_rapport/, 1],
+    [/^\/georisques\/(?!resultats_rapport)/, 5],
+    [/^\/planning/, 30],
+    [/^\/noise/, 50],
+    [/^\/geocoder/, 50],
+  ]);
+  const refs = await takeRefs(60);
+  const start = performance.now();
+  const leaving = crowd();
+  const load = Promise.allSettled(
+    refs.flatMap((ref, index) => [
+      sheets.settled(ref, {isPro: true}, leaving.signal),
+      stack.get(`/places?q=${index + 1}+rue+du+moulin`),
+    ]),
+  );
+  await eventually(() => {
+    for (const [provider, limit] of perSecond) {
+      assert.ok(callsSince(start, provider).length > limit, `${provider}`);
+    }
+  });
+  leaving.abort();
+  await load;
+
+  for (const [provider, limit] of perSecond) {
+    callsSince(start, provider).forEach(({at}, rank) => {
+      const firstAllowed = start + Math.floor(rank / limit) * 1000;
+      assert.ok(at >= firstAllowed, `call ${rank} to ${provider}`);
+    });
+  }
+  assert.equal(callsSince(start, /radon/).length, 1);
+});
