@@ -15,7 +15,7 @@ import {deedsOf} from './records/deeds';
 import {createRegistrar, settle} from './records/settle';
 
 /** The middle of the first and largest municipality. */
-export const REGION_CENTRE: Point = {lat: 47.1, lon: 2.4};
+const REGION_CENTRE: Point = {lat: 47.1, lon: 2.4};
 
 const SPACING_M = 4000;
 const KNOT_M = 70;

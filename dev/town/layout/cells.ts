@@ -100,7 +100,7 @@ export const boxOn = (cell: Cell, {from, to}: Side) => {
 };
 
 /** The largest piece wanted, and how far from square a cut may be, in radians. */
-export type Grain = {length: number; depth: number; skew: number};
+type Grain = {length: number; depth: number; skew: number};
 
 /** Halves a cell until its pieces fit the grain, laying a street along each cut if asked. */
 export const divide = (
