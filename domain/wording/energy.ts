@@ -41,10 +41,10 @@ export const wordCertificate = (
   const issued = text.issued(shortDate(certificate.issuedAt));
   const doubt = certificate.linkMethod === 'nearest' && text.approximate;
   return {
-    title: joined(
+    title: present(
       dwellingType ? text.dwellings[dwellingType] : text.home,
       !!livingAreaM2 && area(livingAreaM2),
-    ),
+    ).join(', '),
     lines: present(
       figures,
       joined(

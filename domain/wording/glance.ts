@@ -10,7 +10,7 @@ import {ENERGY_TEXT} from './text/energy';
 import {GLANCE_TEXT} from './text/glance';
 
 const GLANCED = ['sales', 'energy', 'planning', 'risks', 'noise'] as const;
-export type GlancedSection = (typeof GLANCED)[number];
+type GlancedSection = (typeof GLANCED)[number];
 
 type Summary = {
   value: string;
@@ -41,7 +41,10 @@ const SUMMARIES: {
   sales: ({items: [last]}, language) => {
     const sale = last && wordSale(last, language);
     return (
-      sale && {value: sale.value, detail: joined(yearOf(last.date), sale.title)}
+      sale && {
+        value: sale.value,
+        detail: joined(yearOf(last.date), sale.briefTitle),
+      }
     );
   },
 

@@ -2,7 +2,7 @@ import {shortRef} from '../cadastralRef';
 import type {Language} from '../language';
 
 /** A Plot, or any row that knows its street. */
-export type NamedPlot = {
+type NamedPlot = {
   cadastralRef: string;
   communeName: string;
   street?: string | null;

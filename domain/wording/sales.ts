@@ -4,18 +4,23 @@ import type {NeighbourhoodPrices, Sale, SalesData} from '../sale';
 import {joined, present} from './parts';
 import {SALES_TEXT} from './text/sales';
 
-const whatWasSold = ({units, propertyType}: Sale, language: Language) => {
+const describe = (units: Sale['units'], language: Language) => {
   const text = SALES_TEXT[language];
-  return units.reduce((total, {count}) => total + count, 0) > 1
-    ? units.map(({type, count}) => text.units[type](count)).join(', ')
-    : text.properties[propertyType];
+  const [first] = units;
+  return units.length === 1 && first?.count === 1
+    ? text.properties[first.type]
+    : units.map(({type, count}) => text.units[type](count)).join(', ');
 };
 
 export const wordSale = (sale: Sale, language: Language) => {
   const text = SALES_TEXT[language];
   const format = FORMATS[language];
+  const title =
+    describe(sale.units, language) || text.properties[sale.propertyType];
+  const mainUnits = sale.units.filter(({type}) => type !== 'outbuilding');
   return {
-    title: whatWasSold(sale, language),
+    title,
+    briefTitle: describe(mainUnits, language) || title,
     value: sale.price ? format.euros(sale.price) : text.noPrice,
     lines: present(
       joined(

@@ -21,7 +21,7 @@ import {drawing, label, shapes} from './svg';
 
 type Surroundings = Pick<AtlasReader, 'plotsIn' | 'buildingsIn' | 'poolsIn'>;
 
-const [WIDTH, HEIGHT] = [TEXT_WIDTH, 420];
+const [WIDTH, HEIGHT] = [TEXT_WIDTH, 400];
 /** Kept free around the plot, for its side lengths and its neighbours. */
 const INSET = 50;
 const METRES_PER_POINT = 0.0254 / 72;

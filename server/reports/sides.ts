@@ -1,6 +1,6 @@
 import type {Position, Ring} from '@lopin/domain/geo';
 
-export type Side = {from: Position; to: Position; length: number};
+type Side = {from: Position; to: Position; length: number};
 
 // A boundary has a vertex wherever a neighbour's meets it, without turning there.
 const MAX_BEND = (6 * Math.PI) / 180;

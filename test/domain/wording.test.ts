@@ -67,6 +67,7 @@ describe('sales', () => {
   it('shows no zero for a missing price or area', () => {
     assert.deepEqual(wordSale(aSale({price: null, builtAreaM2: 0}), 'en'), {
       title: 'House',
+      briefTitle: 'House',
       value: 'Price not published',
       lines: ['14 March 2025'],
     });

@@ -5,7 +5,7 @@ import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Screen from '../../common/Screen';
-import {useLanguage} from '../../i18n/useLanguage';
+import {useFormat, useLanguage} from '../../i18n/useLanguage';
 import type {ScreenProps} from '../../navigation/routes';
 import {colors, space} from '../../styles/tokens';
 import Banner from '../../ui/Banner';
@@ -25,6 +25,7 @@ const PlotSheetScreen = ({route, navigation}: ScreenProps<'PlotSheet'>) => {
   const {cadastralRef, otherCandidates} = route.params;
   const {t} = useTranslation('sheet');
   const language = useLanguage();
+  const format = useFormat();
   const {sheet, failure, storedAt, troubleWith, reload, retrySection} =
     useSheet(cadastralRef, route.params.plot);
   const {scrollRef, pageRef, anchor, jumpTo} = useSectionJump();
@@ -60,13 +61,18 @@ const PlotSheetScreen = ({route, navigation}: ScreenProps<'PlotSheet'>) => {
           />
         )
       }>
-      <ScrollView ref={scrollRef}>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View ref={pageRef} collapsable={false}>
           <View style={styles.picture}>
             {isWhole && <PlotPicture outline={plot.geometry} />}
           </View>
           <View style={styles.content}>
-            <Text variant="strong">{subtitle}</Text>
+            <View style={styles.headline}>
+              <Text variant="strong" style={styles.place}>
+                {subtitle}
+              </Text>
+              <Text variant="strong">{format.area(plot.areaM2)}</Text>
+            </View>
             {notice}
             {!!otherCandidates && (
               <Banner
@@ -103,6 +109,8 @@ const PlotSheetScreen = ({route, navigation}: ScreenProps<'PlotSheet'>) => {
 
 const styles = StyleSheet.create({
   picture: {height: 176, backgroundColor: colors.fill},
+  headline: {flexDirection: 'row', gap: space.md},
+  place: {flex: 1},
   content: {gap: space.md, padding: space.lg, paddingTop: space.md},
 });
 

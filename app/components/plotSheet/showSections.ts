@@ -4,7 +4,6 @@ import {buildSections, SECTION_CREDITS} from '@lopin/domain/sectionState';
 import {
   isProSection,
   type Section,
-  type SectionName,
   type Sections,
   type SectionStatus,
 } from '@lopin/domain/sheet';

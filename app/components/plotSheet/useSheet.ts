@@ -1,10 +1,11 @@
 import type {Plot} from '@lopin/domain/plot';
 import {isAnswered, isPartial} from '@lopin/domain/sectionState';
 import type {SectionName, Sheet} from '@lopin/domain/sheet';
+import {lruMemoize} from '@reduxjs/toolkit';
 import {startTransition, useCallback, useEffect, useRef, useState} from 'react';
 import {useIsPro} from '../../auth/useIsPro';
 import {useTrack} from '../../common/useTrack';
-import {useAppDispatch, useIsOnline} from '../../redux/hooks';
+import {useAppDispatch, useAppSelector, useIsOnline} from '../../redux/hooks';
 import {plotViewed} from '../../redux/recentSlice';
 import {toFailure, type ApiFailure} from '../../services/api/failure';
 import {
@@ -28,6 +29,10 @@ export const useSheet = (cadastralRef: string, knownPlot?: Plot) => {
   const {storage, clock} = useDevice();
   const isOnline = useIsOnline();
   const isPro = useIsPro();
+  // A purchase, a refund or signing out changes the server's answer. Expiry needs no request.
+  const rights = useAppSelector(({account: {user}}) =>
+    [user?.proUntil, user?.passUntil].join(),
+  );
   const track = useTrack();
   /** Undefined until the phone's storage has answered. */
   const [kept, setKept] = useState<CachedSheet | null>();
@@ -38,30 +43,35 @@ export const useSheet = (cadastralRef: string, knownPlot?: Plot) => {
 
   useEffect(() => {
     const visit = new AbortController();
+    // Before the sheet is stored, since the cache evicts what the history lacks.
+    const remember = lruMemoize((plot: Plot) =>
+      dispatch(plotViewed({plot, viewedAt: clock.now().toISOString()})),
+    );
+
     sheetCacheOf(storage)
       .read(cadastralRef)
       .catch(() => null)
-      .then(copy => startTransition(() => setKept(copy)));
+      .then(copy => {
+        if (copy && !visit.signal.aborted) {
+          remember(copy.sheet.plot);
+        }
+        startTransition(() => setKept(copy));
+      });
+
     if (isOnline) {
       setRefusal(undefined);
       loader.current = dispatch(
-        createSheetLoader(cadastralRef, visit.signal, sheet =>
-          startTransition(() => setLive(sheet)),
-        ),
+        createSheetLoader(cadastralRef, visit.signal, sheet => {
+          remember(sheet.plot);
+          startTransition(() => setLive(sheet));
+        }),
       );
       loader.current
         .load()
         .catch(error => visit.signal.aborted || setRefusal(toFailure(error)));
     }
     return () => visit.abort();
-  }, [attempt, cadastralRef, dispatch, isOnline, isPro, storage]);
-
-  const viewed = (live ?? kept?.sheet)?.plot;
-  useEffect(() => {
-    if (viewed) {
-      dispatch(plotViewed({plot: viewed, viewedAt: clock.now().toISOString()}));
-    }
-  }, [clock, dispatch, viewed]);
+  }, [attempt, cadastralRef, clock, dispatch, isOnline, rights, storage]);
 
   useEffect(() => {
     track('sheet_opened');

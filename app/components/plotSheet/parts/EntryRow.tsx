@@ -18,7 +18,7 @@ const EntryRow = ({
     {leading}
     <View style={styles.body}>
       <View style={styles.head}>
-        <Text variant="label" style={styles.title}>
+        <Text variant="label" style={[styles.title, !tag && styles.beside]}>
           {title}
         </Text>
         {!!value && <Text variant="strong">{value}</Text>}
@@ -49,7 +49,9 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: 2,
   },
-  title: {flexGrow: 1, flexShrink: 1, flexBasis: '36%'},
+  title: {flexGrow: 1, flexShrink: 1},
+  // A long title wraps beside a figure, but pushes a tag to the next line.
+  beside: {flexBasis: '36%'},
   // The link's tall touch target would leave a gap.
   link: {marginVertical: -space.sm},
 });
