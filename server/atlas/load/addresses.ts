@@ -8,7 +8,7 @@ import {
 } from '../linking';
 import {refreshSearchIndex} from '../searchIndex';
 import {CERTIFICATE_INPUTS, linkCertificates} from './certificates';
-import type {Job, Write} from './job';
+import {refuseIfEmptied, type Job, type Write} from './job';
 
 type AddressRow = Point & {
   ban_id: string;
@@ -84,6 +84,9 @@ export const loadAddresses = async (job: Job) => {
       declared_refs: JSON.stringify(declaredPlotRefs),
     }),
   );
+  const held = job.atlas.storedPart(communeCode, 'addresses');
+  refuseIfEmptied('addresses', addresses, held?.rowCount);
+
   await job.commit(CERTIFICATE_INPUTS, async () => {
     const write = await joinAddresses(
       job,

@@ -16,7 +16,7 @@ import {
   toCertificateRow,
   type CertificateRow,
 } from './certificateRows';
-import type {Job} from './job';
+import {refuseIfEmptied, type Job} from './job';
 
 /** What a certificate's link is worked out from. */
 export const CERTIFICATE_INPUTS: Part[] = [
@@ -117,6 +117,9 @@ export const loadCertificates = async (job: Job) => {
     ),
     job.firstId,
   );
+  const held = job.atlas.storedPart(job.communeCode, 'certificates');
+  refuseIfEmptied('certificates', rows, held?.rowCount);
+
   await job.commit(CERTIFICATE_INPUTS, async () => {
     await linkCertificates(job, rows, storedGround(job));
     return () => {

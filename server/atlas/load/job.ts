@@ -1,6 +1,8 @@
+import type {SourceName} from '../../sources/baseUrls';
 import type {Batches} from '../../sources/batches';
 import type {CoreSources} from '../../sources/coreSources';
 import type {createPlanning} from '../../sources/planning';
+import {SourceError} from '../../sources/SourceError';
 import {idRangeOf} from '../ids';
 import type {Loadable, Part, Priority, StoredPart} from '../parts';
 import type {AtlasReader} from '../reader';
@@ -31,6 +33,20 @@ const VERSION = `
 const NEXT_STAMP =
   'max(:now, ifnull((SELECT max(loaded_at) FROM parts), 0) + 1)';
 const THIS_PART = 'commune = :communeCode AND part = :part';
+
+/** The last few rows of a municipality may really go; more than these do not all at once. */
+const FEW_ROWS = 3;
+
+/** A provider in the middle of an upload answers "nothing", which must not erase what we hold. */
+export const refuseIfEmptied = (
+  source: SourceName,
+  rows: unknown[],
+  rowsHeld = 0,
+) => {
+  if (rows.length === 0 && rowsHeld > FEW_ROWS) {
+    throw new SourceError(source, 'it now has nothing where it had data');
+  }
+};
 
 /** What every task of the loader works with. */
 export const createJob = (

@@ -2,13 +2,12 @@ import {indexByBounds} from '../../geometry/indexByBounds';
 import {innerPoint} from '../../geometry/outline';
 import {footprintM2} from '../../geometry/overlap';
 import type {RegistryPlot} from '../../sources/cadastre';
-import {SourceError} from '../../sources/SourceError';
-import {plotIdOf, refOfPlotId} from '../ids';
+import {idRangeOf, plotIdOf, refOfPlotId, type IdRange} from '../ids';
 import type {PlotFinder} from '../linking';
 import {PARTS} from '../parts';
 import {refreshSearchIndex} from '../searchIndex';
 import {joinAddresses} from './addresses';
-import type {Job} from './job';
+import {refuseIfEmptied, type Job} from './job';
 import {bundle, holderOf, measureBuildings} from './structures';
 import {mergeOutlines, toShape, type Shape} from './tables';
 import {joinZones} from './zones';
@@ -52,7 +51,7 @@ const indexPlots = (plots: PlotRow[]): PlotFinder<PlotRow> => {
   return {byId: id => byId.get(id), meeting: indexByBounds(plots)};
 };
 
-/** By reference. A plot cut by the edge of a sheet can come as one feature for each part. */
+/** In order of reference. Features that share one are the parts of one plot. */
 const mergeParts = (features: PlotRow[]): PlotRow[] => {
   const plots: PlotRow[] = [];
   for (const part of features.sort((one, other) => one.id - other.id)) {
@@ -106,12 +105,21 @@ export const loadPlots = async (job: Job, isForced: boolean) => {
     job.download(cadastre.buildings(code, edition, callOptions), toShape),
     job.download(cadastre.pools(code, edition, callOptions), toShape),
   ]);
-  // An edition is announced before all its files are uploaded.
-  if (heldEdition && features.length === 0) {
-    throw new SourceError('cadastre', 'the new edition lacks a file');
-  }
+  const range = idRangeOf(code);
+  const held = job.db
+    .prepare<IdRange, number[]>(
+      `SELECT count(*), total(building_count), total(pool_count)
+       FROM plots WHERE id BETWEEN :first AND :last`,
+    )
+    .raw()
+    .get(range);
+  [features, buildings, pools].forEach((rows, layer) =>
+    refuseIfEmptied('cadastre', rows, held?.[layer]),
+  );
 
-  const plots = mergeParts(features);
+  const plots = mergeParts(
+    features.filter(({id}) => id >= range.first && id <= range.last),
+  );
   const finder = indexPlots(plots);
   if (buildings.length > 0) {
     await countBuildings(job, plots, finder, buildings);

@@ -4,7 +4,7 @@ import type {Db} from '../database';
 import {idRangeOf, plotIdOf, refOfPlotId, type IdRange} from '../ids';
 
 /** What a certificate says, as against where it was placed. */
-type CertificateFacts = Omit<EnergyCert, 'plotRef' | 'linkMethod'>;
+export type CertificateFacts = Omit<EnergyCert, 'plotRef' | 'linkMethod'>;
 
 export type StoredCertificate = CertificateFacts & {
   plotRef: string | null;
@@ -56,8 +56,6 @@ const toCertificate = (row: CertificateRow): StoredCertificate => {
   });
 };
 
-type LivingArea = {minAreaM2: number; maxAreaM2: number};
-
 export const certificateQueries = (db: Db) => {
   const ofPlot = db.prepare<
     {ref: string; plotId: number; today: string},
@@ -66,10 +64,8 @@ export const certificateQueries = (db: Db) => {
     `SELECT ${FACTS}, :ref AS plotRef FROM certificates
      WHERE plot_id = :plotId AND ${IS_CURRENT} ORDER BY certificates.id`,
   );
-  const inRange = `${SELECT} WHERE certificates.id BETWEEN :first AND :last`;
-  const ofMunicipality = db.prepare<IdRange, CertificateRow>(inRange);
-  const ofLivingArea = db.prepare<IdRange & LivingArea, CertificateRow>(
-    `${inRange} AND living_area BETWEEN :minAreaM2 AND :maxAreaM2`,
+  const ofMunicipality = db.prepare<IdRange, CertificateRow>(
+    `${SELECT} WHERE certificates.id BETWEEN :first AND :last ORDER BY certificates.id`,
   );
   const byNumber = db.prepare<[string], CertificateRow>(
     `${SELECT} WHERE number = ? ORDER BY plot_id IS NULL`,
@@ -81,13 +77,8 @@ export const certificateQueries = (db: Db) => {
       ofPlot.all({ref, plotId: plotIdOf(ref), today}),
 
     /** Newest first, with the superseded ones and those on no plot. */
-    certificatesIn: (communeCode: string, livingArea?: LivingArea) => {
-      const range = idRangeOf(communeCode);
-      const rows = livingArea
-        ? ofLivingArea.all({...range, ...livingArea})
-        : ofMunicipality.all(range);
-      return rows.map(toCertificate);
-    },
+    certificatesIn: (communeCode: string) =>
+      ofMunicipality.all(idRangeOf(communeCode)).map(toCertificate),
 
     certificate: (number: string): StoredCertificate | null => {
       const row = byNumber.get(number);

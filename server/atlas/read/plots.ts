@@ -4,13 +4,7 @@ import {boundsAround, type Bounds, type Point} from '@lopin/domain/geo';
 import type {Plot, PostalAddress} from '@lopin/domain/plot';
 import {decodeOutline} from '../../geometry/twkb';
 import {MEETS_BOUNDS, type Db} from '../database';
-import {
-  idRangeOf,
-  IDS_PER_PREFIX,
-  plotIdOf,
-  refOfPlotId,
-  type IdRange,
-} from '../ids';
+import {idRangeOf, IDS_PER_PREFIX, plotIdOf, refOfPlotId} from '../ids';
 import {nearestFirst} from '../linking';
 
 type PlotRow = Point &
@@ -76,12 +70,6 @@ export const plotQueries = (db: Db) => {
        SELECT id FROM candidates CROSS JOIN plots USING (id)`,
     )
     .pluck();
-  const byArea = db
-    .prepare<IdRange & {minM2: number; maxM2: number}, number>(
-      `SELECT id FROM plots
-       WHERE id BETWEEN :first AND :last AND area BETWEEN :minM2 AND :maxM2`,
-    )
-    .pluck();
   const addressByBanId = db.prepare<[string], AddressRow>(
     `SELECT street, label, lat, lon, plot_id AS plotId, link_method AS linkMethod
      FROM addresses WHERE ban_id = ?`,
@@ -142,9 +130,6 @@ export const plotQueries = (db: Db) => {
           last: idRangeOf(communeCode).last,
         })
         .map(refOfPlotId),
-
-    refsByArea: (communeCode: string, minM2: number, maxM2: number) =>
-      byArea.all({...idRangeOf(communeCode), minM2, maxM2}).map(refOfPlotId),
 
     /** By the address database's id. */
     address: (addressId: string): StoredAddress | null => {

@@ -1,49 +1,18 @@
 import assert from 'node:assert/strict';
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
 import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {fileURLToPath} from 'node:url';
 import {boundsOf} from '@lopin/domain/geo';
 import Database from 'better-sqlite3';
 import {PARTS} from '../../../server/atlas/parts';
 import {currentGraphIn} from '../../../server/search/routing/roadGraph';
-import {SOURCE_NAMES, sourceVariable} from '../../../server/sources/baseUrls';
+import {SOURCE_NAMES} from '../../../server/sources/baseUrls';
 import {at, box, refOf, TOWN} from '../../support/dataFolder';
-import {serve, startAtlasStack, type AtlasStack} from './support';
+import {serve, startAtlasStack, startBeside, type AtlasStack} from './support';
 
-const COMMAND = fileURLToPath(
-  new URL('../../../server/commands/load.ts', import.meta.url),
-);
-
-/** The real command, on the sources and the folder of a running server. */
-const startLoad = ({stateDir, sources}: AtlasStack, ...words: string[]) => {
-  const urls = SOURCE_NAMES.map(name => [
-    sourceVariable(name),
-    sources!.urls[name],
-  ]);
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', COMMAND, ...words],
-    {
-      env: {
-        ...process.env,
-        ...Object.fromEntries(urls),
-        LOPIN_STATE_DIR: stateDir,
-      },
-    },
-  );
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', text => (output += text));
-  }
-  return {
-    child,
-    ended: once(child, 'close').then(([code]) => ({code, output})),
-  };
-};
+const startLoad = (stack: AtlasStack, ...words: string[]) =>
+  startBeside(stack, 'commands/load.ts', words);
 const load = (stack: AtlasStack, ...words: string[]) =>
   startLoad(stack, ...words).ended;
 

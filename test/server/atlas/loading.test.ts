@@ -203,17 +203,34 @@ test('a new edition replaces the old one, which is served meanwhile, and every l
   assert.equal(callsFor(/csv-legacy/), 1);
 });
 
-test('an unchanged edition is not downloaded again, and one that lacks its file erases nothing', async t => {
-  const {atlas, clock, publish, refAt, callsFor} = await open(t, [home]);
+test('an unchanged edition is not downloaded again', async t => {
+  const {atlas, clock, refAt, callsFor} = await open(t, [home]);
   await refAt(5, 5);
   clock.advance(2 * DAY_MS);
   await atlas.refresh(TOWN, 'plots');
   assert.equal(callsFor(/bucket.*parcelles/), 1);
+});
 
-  publish('2099-03-01', [{}]);
-  clock.advance(2 * DAY_MS);
-  await assert.rejects(atlas.refresh(TOWN, 'plots'), UNAVAILABLE);
-  assert.equal(await refAt(5, 5), refOf(1));
+test('a source that suddenly has nothing erases nothing', async t => {
+  const numbers = [1, 2, 3, 4];
+  const street = {
+    plots: numbers.map(n => ({outline: box(50 * n, 0, 40)})),
+    buildings: numbers.map(n => box(50 * n, 0, 10)),
+    pools: numbers.map(n => box(50 * n, 20, 5)),
+    addresses: numbers.map(number => ({number, point: at(50 * number + 5, 5)})),
+    certificates: numbers.map(number => ({number})),
+  };
+  const {atlas, publish, refAt} = await open(t, [street]);
+  await refAt(55, 5);
+  await atlas.ensure(TOWN, PARTS, 'tap');
+  const before = [atlas.plot(refOf(1)), atlas.certificatesIn(TOWN)];
+
+  for (const layer of Object.keys(street)) {
+    publish('2099-03-01', [{...street, [layer]: []}]);
+    const part = PARTS.find(name => name === layer) ?? 'plots';
+    await assert.rejects(atlas.refresh(TOWN, part, true), /has nothing/, layer);
+  }
+  assert.deepEqual([atlas.plot(refOf(1)), atlas.certificatesIn(TOWN)], before);
 });
 
 test('stale certificates are served while their source is down, then refreshed', async t => {

@@ -1,5 +1,9 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
 import type {TestContext} from 'node:test';
+import {fileURLToPath} from 'node:url';
 import type {Point} from '@lopin/domain/geo';
+import {SOURCE_NAMES, sourceVariable} from '../../../server/sources/baseUrls';
 import {writeDataFolder, type HandMadeTown} from '../../support/dataFolder';
 import {startTestStack} from '../../support/stack';
 
@@ -38,4 +42,37 @@ export const serve = async (t: TestContext, towns: HandMadeTown[]) => {
   });
   t.after(stack.close);
   return stack;
+};
+
+/** A production entry in its own process, on the stand-in sources and the folder of `stack`. */
+export const startBeside = (
+  {stateDir, sources}: AtlasStack,
+  entry: string,
+  words: string[],
+  settings = {},
+) => {
+  const file = fileURLToPath(
+    new URL(`../../../server/${entry}`, import.meta.url),
+  );
+  const urls = SOURCE_NAMES.map(name => [
+    sourceVariable(name),
+    sources!.urls[name],
+  ]);
+  const child = spawn(process.execPath, ['--import', 'tsx', file, ...words], {
+    env: {
+      ...process.env,
+      ...Object.fromEntries(urls),
+      ...settings,
+      LOPIN_STATE_DIR: stateDir,
+    },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', text => (output += text));
+  }
+  return {
+    child,
+    output: () => output,
+    ended: once(child, 'close').then(([code]) => ({code, output})),
+  };
 };

@@ -123,3 +123,21 @@ test('the pieces of an outline cover just what it covers', () => {
     {...SEEDED, numRuns: 60},
   );
 });
+
+test('a ring that is flat, a single point or crosses itself still measures as a number', () => {
+  const metres = fc.integer({min: 0, max: 3}).map(step => step * 5);
+  const corners = fc.array(fc.tuple(metres, metres), {minLength: 3});
+  fc.assert(
+    fc.property(corners, path => {
+      const scribble = polygon(ring(...path));
+      const {lat, lon, clearanceM} = innerPoint(scribble);
+      assert.ok(Number.isFinite(lat + lon + clearanceM));
+      assertNear(
+        overlapAreaM2(scribble, box(-5, -5, 30)),
+        footprintM2([scribble]),
+        0.5,
+      );
+    }),
+    SEEDED,
+  );
+});
