@@ -53,6 +53,11 @@ export const createApi = async (options: ServerOptions) => {
     });
     done();
   });
+  app.addHook('preClose', done => {
+    // Otherwise each request under way keeps its connection, and the server, for another minute.
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
 
   await app.register(rateLimit, {
     ...RATE_LIMITS.standard,
