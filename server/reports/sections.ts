@@ -123,7 +123,7 @@ export const sectionBlock = <Name extends SectionName>(
       : wordAbsence(name, section, language);
 
   return present<Content>(
-    withRoomBelow(135, [
+    withRoomBelow(showsData(section) ? 135 : 40, [
       {text: text.titles[name], style: 'heading'},
       {
         text: [

@@ -80,6 +80,15 @@ describe('the plot sheet', () => {
     await phone.text(/may have been divided or renumbered/).waitFor();
   });
 
+  it('offers a listing’s other plots', async () => {
+    const {body} = await preview.stack.get('/dev/listings');
+    const {listing} = body.items.find(({id}: any) => id === 'address');
+    const phone = await preview.openPhone();
+    await phone.send({type: 'incoming', incoming: {kind: 'share', listing}});
+    await phone.button(/^See the \d+ other plots$/).click();
+    await phone.text('The match and its neighbours').waitFor();
+  });
+
   it('waits for a slow source in its own section, and gives it up on leaving', async () => {
     preview.stack.faults.add({source: 'noise', kind: 'slow', delayMs: 60_000});
     const phone = await launch('riverside');

@@ -58,7 +58,7 @@ const en = {
   plansScope: 'For the whole municipality: a plan may not reach this plot.',
   municipalityWide: 'For the whole municipality.',
   orders: countedEn('order'),
-  latest: (month: string) => `latest in ${month}`,
+  latest: (month: string) => `latest event in ${month}`,
   siteRecord: 'See the record',
 };
 
@@ -123,7 +123,7 @@ const fr: typeof en = {
     'Pour toute la commune : un plan peut ne pas concerner cette parcelle.',
   municipalityWide: 'Pour toute la commune.',
   orders: countedFr('arrêté'),
-  latest: month => `le dernier en ${month}`,
+  latest: month => `dernier événement en ${month}`,
   siteRecord: 'Voir la fiche',
 };
 
