@@ -57,7 +57,7 @@ export const geohazardReportSchema = z.object({
       }),
     )
     .nullable(),
-  /** The municipality's natural disaster orders, newest first. */
+  /** The municipality's natural disaster orders, newest first, dated by the event's first day. */
   disasters: z
     .array(z.object({label: z.string(), date: daySchema.nullable()}))
     .nullable(),

@@ -48,6 +48,7 @@ const risksRowSchema = rowSchema.extend({
 const radonRowSchema = rowSchema.extend({classe_potentiel: gradeUpTo(3)});
 const seismicRowSchema = rowSchema.extend({code_zone: gradeUpTo(5)});
 const disasterRowSchema = rowSchema.extend({
+  code_national_catnat: optionalText,
   libelle_risque_jo: z.string(),
   date_debut_evt: optionalText,
 });
@@ -143,20 +144,26 @@ export const municipalityCalls = (api: GeorisquesApi) => {
       return (await Promise.all(byKind)).flat();
     },
 
-    /** One for each event, dated by its first day, newest first. */
+    /** Dated by the event's first day, newest first. */
     disastersIn: async (
       code: string,
       options?: CallOptions,
     ): Promise<Disaster[]> => {
       const path = 'gaspar/catnat';
       const rows = await rowsOf(path, disasterRowSchema, code, options);
-      const events = rows.map(row => ({
-        label: row.libelle_risque_jo,
-        date: dayIn(row.date_debut_evt, FRENCH_DAY),
-      }));
-      return uniqueBy(events, ({label, date}) => label + date).sort((a, b) =>
-        (b.date ?? '').localeCompare(a.date ?? ''),
-      );
+      // One order can cover several events, and be listed for both a city and its arrondissement.
+      return uniqueBy(rows, row =>
+        [
+          row.code_national_catnat,
+          row.libelle_risque_jo,
+          row.date_debut_evt,
+        ].join(),
+      )
+        .map(row => ({
+          label: row.libelle_risque_jo,
+          date: dayIn(row.date_debut_evt, FRENCH_DAY),
+        }))
+        .sort((a, b) => (b.date ?? '').localeCompare(a.date ?? ''));
     },
   };
 };
