@@ -1,4 +1,5 @@
 import type {Layer} from '@lopin/domain/layers';
+import {useIsFocused} from '@react-navigation/native';
 import {useAppSelector} from '../../redux/hooks';
 import type {MapType, MapViewProps} from '../../services/device/MapView';
 import {useDevice} from '../../services/device/useDevice';
@@ -21,6 +22,7 @@ const PlotMap = ({
   ...map
 }: Props) => {
   const {MapView} = useDevice();
+  const isFocused = useIsFocused();
   const chosenType = useAppSelector(state => state.preferences.mapType);
   const {tiles, watchViewport} = useTiles(layers, onTileStatus);
   return (
@@ -28,6 +30,7 @@ const PlotMap = ({
       {...map}
       mapType={mapType ?? chosenType}
       tiles={tiles}
+      isCovered={!isFocused}
       onViewportChange={viewport => {
         watchViewport(viewport);
         onViewportChange?.(viewport);

@@ -32,6 +32,8 @@ export type MapViewProps = {
   showsUser?: boolean;
   /** A picture that takes no gesture, for use inside a scrolling screen. */
   isStill?: boolean;
+  /** Another screen is in front of the map's own. */
+  isCovered?: boolean;
   accessibilityLabel: string;
   onPress?: (point: Point) => void;
   onPinPress?: (id: string) => void;

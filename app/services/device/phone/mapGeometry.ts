@@ -34,11 +34,12 @@ export const toViewport = (region: Region, width: number): Viewport => ({
 
 /** A native polygon has one outer ring, so an outline in parts takes several. */
 export const toPolygons = (shapes: MapShape[]) =>
-  shapes.flatMap(({outline, tone}) =>
+  shapes.flatMap(({id, outline, tone}) =>
     polygonsOf(outline).map(([outer = [], ...holes]) => ({
+      // Never reused: when its screen comes back, Android redraws a polygon as it first was.
+      key: [id, tone, outer, holes].join(),
       tone,
       coordinates: toPath(outer),
-      // Always an array: Android ignores null and would keep the last plot's holes.
       holes: holes.map(toPath),
     })),
   );

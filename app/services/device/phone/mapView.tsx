@@ -1,39 +1,36 @@
-import type {Bounds} from '@lopin/domain/geo';
 import {MAX_TILE_ZOOM, TILE_PIXELS} from '@lopin/domain/layers';
-import {useImperativeHandle, useMemo, useRef, useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useMemo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type * as Maps from 'react-native-maps';
 import PinMark from '../../../components/map/PinMark';
-import {shapeColors} from '../../../styles/tokens';
+import {shapeColors, TOUCH_TARGET} from '../../../styles/tokens';
 import type {MapPin, MapViewProps, TileLayer} from '../MapView';
-import {toLatLng, toPolygons, toRegion, toViewport} from './mapGeometry';
+import {toLatLng, toPolygons} from './mapGeometry';
+import {useMapCamera} from './useMapCamera';
 
 type Library = Pick<typeof Maps, 'Marker' | 'Polygon' | 'UrlTile'> & {
   MapView: typeof Maps.default;
 };
 
-// Removing a child can crash the Android map, so one that is no longer needed stays,
-// parked: tiles at a zoom that no map reaches, the rest in Antarctica.
-const NOWHERE = {lat: -84, lon: 0};
+// Android maps are reported to crash when tiles or pins come and go, so one that is no
+// longer needed stays, parked: tiles at a zoom that no map reaches, pins in Antarctica.
 const PARKED_TILES: TileLayer = {
   id: '',
   urlTemplate: 'https://tiles.invalid/{z}/{x}/{y}.png',
   minZoom: 30,
 };
-const PARKED_POLYGON: ReturnType<typeof toPolygons>[number] = {
-  tone: 'plot',
-  coordinates: [NOWHERE, NOWHERE, NOWHERE].map(toLatLng),
-  holes: [],
-};
 const PARKED_PIN: MapPin = {
   id: '',
-  point: NOWHERE,
+  point: {lat: -84, lon: 0},
   tone: 'muted',
   accessibilityLabel: '',
 };
 
 const CENTRED = {x: 0.5, y: 0.5};
-const MOVE_MS = 350;
+// Android leaves every polygon at 0, whatever its zIndex.
+const LOWEST_TILES = -10;
+// Apple Maps can report a pin's tap as its own too, once no second tap has followed.
+const ECHO_MS = 600;
 
 /** The items, padded to the most that there have ever been. */
 const useSlots = <Item,>(items: Item[], parked: Item): Item[] => {
@@ -45,67 +42,40 @@ const useSlots = <Item,>(items: Item[], parked: Item): Item[] => {
 };
 
 export const createMapView = ({MapView, Marker, Polygon, UrlTile}: Library) => {
-  const PhoneMap = ({
-    ref,
-    shapes,
-    onViewportChange,
-    ...props
-  }: MapViewProps) => {
-    const map = useRef<Maps.default>(null);
-    const isReady = useRef(false);
-    const wanted = useRef<Bounds>(undefined);
-    const width = useRef(useWindowDimensions().width);
-    const [initialRegion] = useState(() => toRegion(props.initialBounds));
-
+  const PhoneMap = ({shapes, ...props}: MapViewProps) => {
+    const camera = useMapCamera(props);
+    const pinPressedAt = useRef(0);
     const tiles = useSlots(props.tiles, PARKED_TILES);
-    const polygons = useSlots(
-      useMemo(() => toPolygons(shapes ?? []), [shapes]),
-      PARKED_POLYGON,
-    );
+    const polygons = useMemo(() => toPolygons(shapes ?? []), [shapes]);
     const pins = useSlots(props.pins ?? [], PARKED_PIN);
 
-    const show = (bounds: Bounds) => {
-      // The map ignores a move asked for before it is ready.
-      wanted.current = isReady.current ? undefined : bounds;
-      if (isReady.current) {
-        map.current?.animateToRegion(toRegion(bounds), MOVE_MS);
-      }
-    };
-    useImperativeHandle(ref, () => ({show}));
-
-    const handleRegion = (region: Maps.Region) =>
-      onViewportChange?.(toViewport(region, width.current));
-
-    const handleReady = () => {
-      // Android reports it again each time that the screen comes back.
-      if (isReady.current) {
-        return;
-      }
-      isReady.current = true;
-      if (wanted.current) {
-        show(wanted.current);
-      } else {
-        handleRegion(initialRegion);
-      }
-    };
-
-    const handlePress = ({
-      nativeEvent: {action, coordinate},
-    }: Maps.MapPressEvent) => {
-      if (action !== 'marker-press') {
+    const handlePress = ({nativeEvent: {coordinate}}: Maps.MapPressEvent) => {
+      if (Date.now() - pinPressedAt.current > ECHO_MS) {
         props.onPress?.({lat: coordinate.latitude, lon: coordinate.longitude});
       }
     };
 
+    const handlePinPress = (pin: MapPin) => {
+      pinPressedAt.current = Date.now();
+      if (pin !== PARKED_PIN) {
+        props.onPinPress?.(pin.id);
+      }
+    };
+
+    // An Android map that leaves the screen before it is ready never draws its children.
+    if (props.isCovered && !camera.isReady) {
+      return null;
+    }
+
     return (
       <View
         aria-label={props.accessibilityLabel}
-        onLayout={({nativeEvent}) => (width.current = nativeEvent.layout.width)}
+        onLayout={camera.handleLayout}
         style={[StyleSheet.absoluteFill, props.isStill && styles.still]}>
         <MapView
-          ref={map}
+          ref={camera.map}
           style={StyleSheet.absoluteFill}
-          initialRegion={initialRegion}
+          initialRegion={camera.initialRegion}
           mapType={props.mapType === 'aerial' ? 'hybrid' : 'standard'}
           userInterfaceStyle="light"
           showsUserLocation={props.showsUser}
@@ -118,8 +88,8 @@ export const createMapView = ({MapView, Marker, Polygon, UrlTile}: Library) => {
           moveOnMarkerPress={false}
           // Otherwise a shop's label takes the tap meant for its plot.
           poiClickEnabled={false}
-          onMapReady={handleReady}
-          onRegionChangeComplete={handleRegion}
+          onMapReady={camera.handleReady}
+          onRegionChangeComplete={camera.handleRegion}
           onPress={handlePress}>
           {tiles.map(({urlTemplate, minZoom}, slot) => (
             <UrlTile
@@ -128,19 +98,18 @@ export const createMapView = ({MapView, Marker, Polygon, UrlTile}: Library) => {
               tileSize={TILE_PIXELS}
               minimumZ={minZoom}
               maximumZ={Math.max(minZoom, MAX_TILE_ZOOM)}
-              zIndex={slot}
+              zIndex={LOWEST_TILES + slot}
             />
           ))}
-          {polygons.map(({tone, coordinates, holes}, slot) => (
+          {polygons.map(({key, tone, coordinates, holes}) => (
             <Polygon
-              key={slot}
+              key={key}
               coordinates={coordinates}
               holes={holes}
               fillColor={shapeColors[tone].fill}
               strokeColor={shapeColors[tone].stroke}
               strokeWidth={shapeColors[tone].width}
               tappable={false}
-              zIndex={tiles.length}
             />
           ))}
           {pins.map((pin, slot) => (
@@ -149,10 +118,18 @@ export const createMapView = ({MapView, Marker, Polygon, UrlTile}: Library) => {
               coordinate={toLatLng(pin.point)}
               anchor={CENTRED}
               opacity={pin === PARKED_PIN ? 0 : 1}
-              accessibilityLabel={pin.accessibilityLabel}
               stopPropagation
-              onPress={() => pin !== PARKED_PIN && props.onPinPress?.(pin.id)}>
-              <PinMark text={pin.text} tone={pin.tone} />
+              onPress={() => handlePinPress(pin)}>
+              {/* Android redraws a pin when this view is replaced; iOS never shrinks one. */}
+              <View
+                key={`${pin.tone} ${pin.text}`}
+                collapsable={false}
+                accessible={pin !== PARKED_PIN}
+                role="button"
+                aria-label={pin.accessibilityLabel}
+                style={styles.pin}>
+                <PinMark text={pin.text} tone={pin.tone} />
+              </View>
             </Marker>
           ))}
         </MapView>
@@ -162,4 +139,12 @@ export const createMapView = ({MapView, Marker, Polygon, UrlTile}: Library) => {
   return PhoneMap;
 };
 
-const styles = StyleSheet.create({still: {pointerEvents: 'none'}});
+const styles = StyleSheet.create({
+  still: {pointerEvents: 'none'},
+  pin: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
