@@ -9,19 +9,22 @@ type AppLink =
 const APP_LINK =
   /^lopin:\/\/(plot|share)(?:\/([^/?#]*)\/?)?(?:\?([^#]*))?(?:#|$)/i;
 
+// React Native's URLSearchParams cuts a value at its first "=", and throws on a stray "%".
+const readParam = (query: string, name: string) => {
+  const value = new RegExp(`(?:^|&)${name}=([^&]*)`).exec(query)?.[1];
+  try {
+    return value && decodeURIComponent(value.replace(/\+/g, ' '));
+  } catch {
+    return value;
+  }
+};
+
 /** Reads `lopin://plot/{ref}` and `lopin://share?url=&text=`; null for anything else. */
 export const readAppLink = (link: string): AppLink | null => {
-  const [, kind, path, query] = APP_LINK.exec(link.trim()) ?? [];
+  const [, kind, path, query = ''] = APP_LINK.exec(link.trim()) ?? [];
   if (kind?.toLowerCase() === 'share') {
-    // A stray "%" makes React Native's URLSearchParams throw.
-    try {
-      const params = new URLSearchParams(query);
-      const url = params.get('url') ?? undefined;
-      const text = params.get('text') ?? undefined;
-      return {kind: 'share', listing: {url, text}};
-    } catch {
-      return {kind: 'share', listing: {text: query}};
-    }
+    const url = readParam(query, 'url');
+    return {kind: 'share', listing: {url, text: readParam(query, 'text')}};
   }
   const cadastralRef = cadastralRefSchema.safeParse(path).data;
   return cadastralRef ? {kind: 'plot', cadastralRef} : null;

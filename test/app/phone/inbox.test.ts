@@ -71,6 +71,14 @@ test.each([
     'lopin://share?url=https%3A%2F%2Fa.fr%2F1%3Fb%3D2',
     {kind: 'share', listing: {url: 'https://a.fr/1?b=2'}},
   ],
+  [
+    'lopin://share?text=5%&url=https://a.fr/1?b=2',
+    {kind: 'share', listing: {text: '5%', url: 'https://a.fr/1?b=2'}},
+  ],
+  [
+    'lopin://share?text=Maison+%C3%A0+Albi',
+    {kind: 'share', listing: {text: 'Maison à Albi'}},
+  ],
   ['lopin://share', {kind: 'share', listing: {}}],
   ['lopin://plot/../me', null],
   ['lopin://inbox', null],

@@ -1,3 +1,4 @@
+import {AppState} from 'react-native';
 import {releaseApiUrl} from '../../../app/config/apiUrl';
 import {createClock} from '../../../app/services/device/createClock';
 import {createConnectivity} from '../../../app/services/device/phone/connectivity';
@@ -25,6 +26,26 @@ test('location tells a position, a refusal and a failure apart', async () => {
   expect(await locate(failWith(3))).toEqual({status: 'unavailable'});
 });
 
+test('a rough position serves when there is no precise one, but not after a refusal', async () => {
+  const locateAfter = code =>
+    createLocator({
+      setRNConfiguration() {},
+      getCurrentPosition: (found, fail, {enableHighAccuracy}) =>
+        enableHighAccuracy
+          ? fail({code, PERMISSION_DENIED: 1})
+          : found({coords: {latitude: 48.5, longitude: 2.25}}),
+    }).locate();
+  expect(await locateAfter(3)).toEqual({status: 'found', point: POINT});
+  expect(await locateAfter(1)).toEqual({status: 'denied'});
+});
+
+test('connectivity is read again when the app comes back', () => {
+  const netInfo = {configure() {}, refresh: jest.fn()};
+  createConnectivity(netInfo);
+  ['background', 'active'].forEach(AppState.addEventListener.mock.lastCall[1]);
+  expect(netInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
 test('connectivity calls no third party, and unknown is not offline', () => {
   const netInfo = {
     configure: jest.fn(),
@@ -49,8 +70,8 @@ test('a file is shared from the cache under a plain name, and cancelling is no e
   });
   expect(files.writeFile).toHaveBeenCalledWith(
     '/cache/..__t__1.pdf',
-    [37, 255],
-    'ascii',
+    'Jf8=',
+    'base64',
   );
   expect(share.open).toHaveBeenCalledWith({
     url: 'file:///cache/..__t__1.pdf',

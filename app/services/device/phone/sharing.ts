@@ -3,6 +3,9 @@ import type BlobUtil from 'react-native-blob-util';
 import type Share from 'react-native-share';
 import type {Sharing} from '../Device';
 
+const toBase64 = (bytes: Uint8Array) =>
+  btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
+
 export const createSharing = (
   share: typeof Share,
   files: typeof BlobUtil.fs,
@@ -11,8 +14,7 @@ export const createSharing = (
   shareFile: async ({name, mimeType, bytes}) => {
     // Android's file provider serves the cache folder only.
     const path = `${files.dirs.CacheDir}/${name.replace(/[^\w.-]/g, '_')}`;
-    // "ascii" is this library's name for an array of bytes.
-    await files.writeFile(path, Array.from(bytes), 'ascii');
+    await files.writeFile(path, toBase64(bytes), 'base64');
     await share.open({
       url: `file://${path}`,
       type: mimeType,
