@@ -3,7 +3,7 @@ import {MAX_QUERY_LENGTH} from '@lopin/domain/limits';
 import type {Place} from '@lopin/domain/places';
 import {useEffect, useRef, useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
+import {BackHandler, Platform, type TextInput} from 'react-native';
 import {usePlaceSuggestions} from '../../common/usePlaceSuggestions';
 import {useAppNavigation, type Routes} from '../../navigation/routes';
 import type {Viewport} from '../../services/device/MapView';
@@ -57,6 +57,17 @@ export const useMapSearch = ({request, viewport, onPick}: MapSearchOptions) => {
     setIsSubmitted(false);
     input.current?.blur();
   };
+
+  // Otherwise Android's back button leaves the app with the suggestions still open.
+  useEffect(() => {
+    if (isOpen && Platform.OS === 'android') {
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        handleClose();
+        return navigation.isFocused();
+      });
+      return () => back.remove();
+    }
+  }, [isOpen, navigation]);
 
   const handlePick = (place: Place) => {
     setText(place.label);
