@@ -1,8 +1,16 @@
 import assert from 'node:assert/strict';
-import {existsSync, readdirSync, readFileSync} from 'node:fs';
+import {spawnSync} from 'node:child_process';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
 import {basename, join} from 'node:path';
 import {test} from 'node:test';
 import xcode from 'xcode';
+import {tempDir} from '../support/stack';
 
 const {objects} = xcode
   .project('ios/Lopin.xcodeproj/project.pbxproj')
@@ -80,4 +88,35 @@ test('each bundled font exists and is declared', () => {
     assert.ok(existsSync(join('ios', font)), font);
     assert.ok(declared.includes(`<string>${basename(font)}</string>`), font);
   }
+});
+
+test('each purpose string exists in both languages', () => {
+  const keysIn = (file: string) =>
+    readFileSync(`ios/Lopin/${file}`, 'utf8')
+      .match(/NS\w+UsageDescription/g)!
+      .sort();
+  assert.deepEqual(keysIn('en.lproj/InfoPlist.strings'), keysIn('Info.plist'));
+  assert.deepEqual(keysIn('fr.lproj/InfoPlist.strings'), keysIn('Info.plist'));
+});
+
+test('a release stops building without an https server address', () => {
+  const {shellScript} = follow(target('Lopin').buildPhases).find(
+    ({name}) => name === '"Check the server address"',
+  );
+  const root = tempDir();
+  const SRCROOT = join(root, 'ios');
+  mkdirSync(SRCROOT);
+  const builds = (CONFIGURATION: string, LOPIN_API_URL = '') =>
+    spawnSync('/bin/sh', ['-c', JSON.parse(shellScript)], {
+      env: {...process.env, SRCROOT, CONFIGURATION, LOPIN_API_URL},
+    }).status === 0;
+
+  assert.equal(builds('Debug'), true);
+  assert.equal(builds('Release'), false);
+  assert.equal(builds('Release', 'https://api.test'), true);
+  writeFileSync(join(root, '.env'), readFileSync('.env.example'));
+  assert.equal(builds('Release'), false);
+  writeFileSync(join(root, '.env'), 'LOPIN_API_URL="https://api.test"');
+  assert.equal(builds('Release'), true);
+  assert.equal(builds('Release', 'http://api.test'), false);
 });
