@@ -6,7 +6,7 @@ export const STORE_ANSWERS = [
   'timeout',
   'pending',
 ] as const;
-export type StoreAnswer = (typeof STORE_ANSWERS)[number];
+type StoreAnswer = (typeof STORE_ANSWERS)[number];
 
 export type Order = {
   /** Also its receipt. */

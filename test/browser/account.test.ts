@@ -23,6 +23,9 @@ const requestsTo = ({page}: Phone, path: string) => {
   return seen;
 };
 
+const storedOn = ({page}: Phone) =>
+  page.evaluate<string>('JSON.stringify(localStorage)');
+
 const swipeLeft = async ({page, button}: Phone, row: RegExp) => {
   const {x, y, width} = (await button(row).boundingBox())!;
   await page.mouse.move(x + width - 10, y + 20);
@@ -231,9 +234,7 @@ describe('accounts and saved items', () => {
     const {phone, user} = await phoneWithSaved('house');
     const traces = [user.email, user.id, refOf('house'), 'refreshToken'];
     const tracesLeft = async () => {
-      const stored = await phone.page.evaluate<string>(
-        'JSON.stringify(localStorage)',
-      );
+      const stored = await storedOn(phone);
       return traces.filter(trace => stored.includes(trace));
     };
     await phone.tab('Settings').click();
@@ -245,8 +246,27 @@ describe('accounts and saved items', () => {
     assert.equal(data.savedPlots[0].note, 'The house');
 
     assert.deepEqual(await tracesLeft(), traces);
+    await phone.page.route('**/saved/plots', () => {});
+    const asked = phone.page.waitForRequest('**/saved/plots');
+    await returnToApp(phone);
+    const inFlight = await asked;
     await phone.button('Sign out').click();
+    await eventually(() =>
+      assert.ok(inFlight.failure(), 'a late answer is dropped'),
+    );
     await eventually(async () => assert.deepEqual(await tracesLeft(), []));
+  });
+
+  test('tokens that outlive a reinstall sign nobody in', async () => {
+    const phone = await preview.openPhone();
+    await signInOnPhone(phone, preview.stack);
+    await phone.page.evaluate(`Object.keys(localStorage)
+      .filter(key => key.includes('/plain/'))
+      .forEach(key => localStorage.removeItem(key))`);
+    assert.match(await storedOn(phone), /refreshToken/);
+    await phone.page.reload();
+    await phone.button('Sign in').waitFor();
+    assert.doesNotMatch(await storedOn(phone), /refreshToken/);
   });
 
   test('the chosen language outlives a restart, and every source is credited', async () => {

@@ -5,7 +5,7 @@ import {failureCode} from '../../services/api/failure';
 import type {StorePurchase} from '../../services/device/Billing';
 
 /** `taken` belongs to another account; `unrecorded` is paid, and will be sent again. */
-export type Delivery = Purchase['status'] | 'taken' | 'unrecorded';
+type Delivery = Purchase['status'] | 'taken' | 'unrecorded';
 
 /** Sends receipts to the server, and finishes at the store only what it has recorded. */
 export const deliverPurchases =

@@ -74,7 +74,8 @@ const SavedScreen = ({navigation}: ScreenProps<'Saved'>) => {
         keyExtractor={keyOf}
         renderItem={renderItem}
         windowSize={5}
-        // The rows' sheets are its children, and their buttons must work with the keyboard up.
+        // Rows own their sheets: the keyboard must neither clip them away nor take their taps.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
