@@ -1,5 +1,92 @@
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import Screen from '../../common/Screen';
+import {useFailureText} from '../../i18n/useFailureText';
+import type {ScreenProps} from '../../navigation/routes';
+import Banner from '../../ui/Banner';
+import Button from '../../ui/Button';
+import EmptyState from '../../ui/EmptyState';
+import IconButton from '../../ui/IconButton';
+import Candidates from './Candidates';
+import FactsForm from './FactsForm';
+import FormIntro from './FormIntro';
+import Locating from './Locating';
+import {useShareIntake} from './useShareIntake';
 
-const ShareIntakeScreen = () => <Screen title="ShareIntake">{null}</Screen>;
+const ShareIntakeScreen = ({route}: ScreenProps<'ShareIntake'>) => {
+  const {t} = useTranslation(['listing', 'common']);
+  const failureText = useFailureText();
+  const intake = useShareIntake(route.params.listing);
+  const {step, answer, failure} = intake;
+  const scrollRef = useRef<ScrollView>(null);
+
+  // Each answer is explained at the top of the form.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0});
+  }, [answer]);
+
+  const manualSearch = (
+    <Button
+      variant="plain"
+      icon="magnify"
+      label={t('manualSearch')}
+      onPress={intake.searchManually}
+    />
+  );
+
+  if (step === 'form') {
+    const hasFaults = Object.keys(intake.faults).length > 0;
+    const footer = (
+      <>
+        {hasFaults && <Banner tone="danger" message={t('form.check')} />}
+        {failure && <Banner tone="danger" message={failureText(failure)} />}
+        {intake.isLoadingTown && <Banner message={t('loadingTown')} />}
+        <Button
+          label={t(intake.isBusy ? 'locating' : 'form.submit')}
+          isBusy={intake.isBusy}
+          onPress={intake.submit}
+        />
+      </>
+    );
+    return (
+      <Screen
+        title={t('title')}
+        scrolls
+        scrollRef={scrollRef}
+        footer={footer}
+        actions={
+          <IconButton
+            icon="magnify"
+            label={t('manualSearch')}
+            onPress={intake.searchManually}
+          />
+        }>
+        <FormIntro answer={answer} />
+        <FactsForm
+          draft={intake.draft}
+          faults={intake.faults}
+          onChange={intake.change}
+        />
+        {manualSearch}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('title')} footer={manualSearch}>
+      {answer && <Candidates answer={answer} onRefine={intake.refine} />}
+      {!answer && !failure && <Locating isLoadingTown={intake.isLoadingTown} />}
+      {failure && (
+        <EmptyState
+          icon="cloud-off-outline"
+          title={t('unmatched')}
+          message={failureText(failure)}
+          action={{label: t('common:retry'), onPress: intake.retry}}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default ShareIntakeScreen;

@@ -1,5 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
-import type {StoredCertificate} from '../../atlas/read/certificates';
+import type {CertificateFigures} from './gather';
 import {factorsSince, isSameWhole, type Comparison} from './finding';
 import {
   BARE_LAND,
@@ -31,7 +31,7 @@ const date: Comparison = ({certificateDate}, {certificate}) => {
 const gradeConsumption = (
   advertised: number,
   recorded: number,
-  {issuedAt, heatingEnergy}: StoredCertificate,
+  {issuedAt, heatingEnergy}: CertificateFigures,
 ) => {
   if (isSameWhole(advertised, recorded)) {
     return EVIDENCE.sameConsumption;
@@ -63,24 +63,28 @@ const consumption: Comparison = ({consumptionKwhM2Year}, {certificate}) => {
     : undefined;
 };
 
+const gradeCost = (middle: number, recorded: number) => {
+  const gap = Math.abs(middle - recorded);
+  if (gap <= TOLERANCE.costEur / 2) {
+    return EVIDENCE.sameCost;
+  }
+  if (gap <= Math.max(TOLERANCE.costEur, recorded * TOLERANCE.costShare)) {
+    return EVIDENCE.closeCost;
+  }
+  return gap <= recorded * TOLERANCE.roundedCostShare
+    ? EVIDENCE.roundedCost
+    : EVIDENCE.otherCost;
+};
+
 const yearlyCost: Comparison = (facts, {certificate}) => {
   const {yearlyCostMinEur: min, yearlyCostMaxEur: max} = facts;
   const value = certificate?.yearlyCostEur;
-  if (!min || !max || !value) {
-    return undefined;
-  }
-  const gap = Math.abs((min + max) / 2 - value);
-  const missed =
-    gap <= value * TOLERANCE.roundedCostShare
-      ? EVIDENCE.roundedCost
-      : EVIDENCE.otherCost;
-  return {
-    grade:
-      gap <= Math.max(TOLERANCE.costEur, value * TOLERANCE.costShare)
-        ? EVIDENCE.sameCost
-        : missed,
-    reason: {kind: 'yearlyCost', value},
-  };
+  return min && max && value
+    ? {
+        grade: gradeCost((min + max) / 2, value),
+        reason: {kind: 'yearlyCost', value},
+      }
+    : undefined;
 };
 
 const emissions: Comparison = ({emissionsKgCo2M2Year}, {certificate}) => {
@@ -103,8 +107,8 @@ const emissions: Comparison = ({emissionsKgCo2M2Year}, {certificate}) => {
 const isRound = (areaM2: number) => areaM2 % TOLERANCE.roundLandM2 === 0;
 
 const gradeGarden = (advertised: number, registered: number) => {
-  if (!isRound(advertised) && isSameWhole(advertised, registered)) {
-    return EVIDENCE.sameLand;
+  if (isSameWhole(advertised, registered)) {
+    return isRound(advertised) ? EVIDENCE.sameRoundLand : EVIDENCE.sameLand;
   }
   if (Math.abs(advertised - registered) <= advertised * TOLERANCE.landShare) {
     return isRound(advertised) ? EVIDENCE.roundedLand : EVIDENCE.smallerLand;

@@ -1,59 +1,66 @@
+import type {Point} from '@lopin/domain/geo';
 import type {ListingFacts} from '@lopin/domain/listing';
 import type {Plot} from '@lopin/domain/plot';
-import type {Point} from '@lopin/domain/geo';
-import {plotIdOf} from '../../atlas/ids';
-import type {StoredCertificate} from '../../atlas/read/certificates';
-import type {AtlasReader} from '../../atlas/reader';
+import type {Db} from '../../atlas/database';
+import {idRangeOf} from '../../atlas/ids';
+import type {CertificateFacts} from '../../atlas/read/certificates';
 import {TOLERANCE} from './thresholds';
 
-export type PlotFigures = Point &
-  Pick<Plot, 'cadastralRef' | 'areaM2' | 'poolCount' | 'buildingCount'>;
+type PlotFigures = Point &
+  Pick<Plot, 'areaM2' | 'poolCount' | 'buildingCount'> & {plotId: number};
+
+export type CertificateFigures = Omit<CertificateFacts, 'expiresAt'> & {
+  isSuperseded: number;
+};
 
 /** A public record that may be the listing's: a certificate with its plot, or bare land. */
-export type Prospect = {certificate?: StoredCertificate; plot?: PlotFigures};
+export type Prospect = {certificate?: CertificateFigures; plot?: PlotFigures};
 
-/** Everything of about the right size. Judging it is left to the scoring. */
+const PLOT = `
+  plots.id AS plotId, plots.lat, plots.lon, area AS areaM2,
+  pool_count AS poolCount, building_count AS buildingCount`;
+
+const LAND = `
+  SELECT ${PLOT} FROM plots
+  WHERE id BETWEEN :first AND :last
+    AND abs(area - :area) <= :area * ${TOLERANCE.landShare}`;
+
+// No new electricity factor changes the greenhouse gas class, so a certificate
+// of another class is worth reading only if its day or its consumption is the listing's.
+const HOMES = `
+  SELECT number AS id, energy_class AS energyClass, ghg_class AS ghgClass,
+    consumption AS consumptionKwhM2Year, emissions AS emissionsKgCo2M2Year,
+    issued_at AS issuedAt, visited_at AS visitedAt, dwelling_type AS dwellingType,
+    living_area AS livingAreaM2, heating_energy AS heatingEnergy,
+    yearly_cost AS yearlyCostEur, is_superseded AS isSuperseded, address, ${PLOT}
+  FROM certificates LEFT JOIN plots ON plots.id = plot_id
+  WHERE certificates.id BETWEEN :first AND :last
+    AND (:area IS NULL OR abs(living_area - :area) <= :area * ${TOLERANCE.areaShare})
+    AND (:ghgClass IS NULL OR ghg_class = :ghgClass
+      OR :day IN (issued_at, visited_at)
+      OR abs(consumption - :kwh) < ${TOLERANCE.wholeUnit})`;
+
+/** Everything of about the right size in a municipality. Judging it is left to the ranking. */
 export const gatherProspects = (
-  atlas: AtlasReader,
-  communeCodes: string[],
-  {propertyType, livingAreaM2, landAreaM2 = 0}: ListingFacts,
+  db: Db,
+  communeCode: string,
+  facts: ListingFacts,
 ): Prospect[] => {
-  // Thousands of plots are weighed, so their outlines and addresses stay on disk.
-  const figures = atlas.db.prepare<[string, number], PlotFigures>(
-    `SELECT ? AS cadastralRef, lat, lon, area AS areaM2,
-       pool_count AS poolCount, building_count AS buildingCount
-     FROM plots WHERE id = ?`,
-  );
-  const plots = new Map<string, PlotFigures | undefined>();
-  const plotOf = (ref: string) => {
-    if (!plots.has(ref)) {
-      plots.set(ref, figures.get(ref, plotIdOf(ref)));
-    }
-    return plots.get(ref);
-  };
-
-  const land = (code: string) =>
-    atlas
-      .refsByArea(
-        code,
-        landAreaM2 * (1 - TOLERANCE.landShare),
-        landAreaM2 * (1 + TOLERANCE.landShare),
-      )
-      .map(ref => ({plot: plotOf(ref)}));
-
-  const livingArea = livingAreaM2
-    ? {
-        minAreaM2: livingAreaM2 * (1 - TOLERANCE.areaShare),
-        maxAreaM2: livingAreaM2 * (1 + TOLERANCE.areaShare),
-      }
-    : undefined;
-  const homes = (code: string) =>
-    atlas.certificatesIn(code, livingArea).map(certificate => ({
-      certificate,
-      plot: certificate.plotRef ? plotOf(certificate.plotRef) : undefined,
-    }));
-
-  return atlas.db.transaction(() =>
-    communeCodes.flatMap<Prospect>(propertyType === 'land' ? land : homes),
-  )();
+  const range = idRangeOf(communeCode);
+  if (facts.propertyType === 'land') {
+    return db
+      .prepare<object, PlotFigures>(LAND)
+      .all({...range, area: facts.landAreaM2})
+      .map(plot => ({plot}));
+  }
+  return db
+    .prepare<object, CertificateFigures & PlotFigures>(HOMES)
+    .all({
+      ...range,
+      area: facts.livingAreaM2,
+      ghgClass: facts.ghgClass,
+      day: facts.certificateDate,
+      kwh: facts.consumptionKwhM2Year,
+    })
+    .map(row => ({certificate: row, plot: row.plotId ? row : undefined}));
 };

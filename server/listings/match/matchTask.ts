@@ -6,4 +6,9 @@ import {rank} from './rank';
 type Input = {communeCodes: string[]; facts: ListingFacts};
 
 export default ({communeCodes, facts}: Input) =>
-  rank(facts, gatherProspects(workerAtlas(), communeCodes, facts));
+  rank(
+    facts,
+    communeCodes.flatMap(code =>
+      gatherProspects(workerAtlas().db, code, facts),
+    ),
+  );

@@ -58,7 +58,7 @@ export const rank = (facts: ListingFacts, prospects: Prospect[]): Ranking => {
     lookalikes += oddsOf(resemblance);
     total += scored.weight;
 
-    const key = prospect.plot?.cadastralRef ?? prospect.certificate?.addressKey;
+    const key = prospect.plot?.plotId ?? prospect.certificate?.address;
     const {best = scored, weight = 0} = byPlace.get(key) ?? {};
     byPlace.set(key, {
       best: scored.weight > best.weight ? scored : best,
@@ -81,14 +81,16 @@ export const rank = (facts: ListingFacts, prospects: Prospect[]): Ranking => {
       ...best.prospect,
       why: {
         reasons: reasonsOf(having(best, 'identifies', 'agrees')),
-        differences: reasonsOf(having(best, 'departs', 'contradicts')),
+        differences: reasonsOf(
+          having(best, 'departs', 'doubts', 'contradicts'),
+        ),
       },
     })),
     isClear:
       !!first &&
       first.weight / total >= MATCH_SHARE &&
       having(first.best, 'identifies').length > 0 &&
-      having(first.best, 'contradicts').length === 0,
+      having(first.best, 'doubts', 'contradicts').length === 0,
     isCrowded: !first && plausible.length > MAX_CANDIDATES,
   };
 };

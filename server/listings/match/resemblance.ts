@@ -6,12 +6,13 @@ import {NEARBY_RADIUS_M, RESEMBLANCE, TOLERANCE} from './thresholds';
 
 const gradeArea = (advertised: number, recorded: number) => {
   const gap = Math.abs(advertised - recorded);
-  // The register keeps one decimal.
-  if (!Number.isInteger(advertised) && gap < 0.095) {
+  if (!Number.isInteger(advertised) && gap < TOLERANCE.decimal) {
     return RESEMBLANCE.areaToTheDecimal;
   }
   if (isSameWhole(advertised, recorded)) {
-    return RESEMBLANCE.areaToTheMetre;
+    return gap <= TOLERANCE.wholeUnit / 2
+      ? RESEMBLANCE.areaToTheMetre
+      : RESEMBLANCE.areaCut;
   }
   return gap <= advertised * TOLERANCE.roundedAreaShare
     ? RESEMBLANCE.areaRounded
@@ -68,12 +69,11 @@ const propertyType: Comparison = (facts, {certificate, plot}) => {
 const age: Comparison = (_facts, {certificate}) =>
   certificate?.isSuperseded ? {grade: RESEMBLANCE.superseded} : undefined;
 
-const position: Comparison = ({pin}, {certificate, plot}) => {
-  const point = plot ?? certificate?.point;
-  if (!pin || !point) {
+const position: Comparison = ({pin}, {plot}) => {
+  if (!pin || !plot) {
     return undefined;
   }
-  const value = Math.round(distanceM(pin, point));
+  const value = Math.round(distanceM(pin, plot));
   const blurM = (pin.radiusM ?? TOLERANCE.unstatedBlurM) + NEARBY_RADIUS_M;
   const beyond =
     value <= 2 * blurM ? RESEMBLANCE.nearBlur : RESEMBLANCE.beyondBlur;

@@ -23,6 +23,8 @@ export const TOLERANCE = {
   areaShare: 0.13,
   /** An area rounded to 5 m², or measured by another rule. */
   roundedAreaShare: 0.04,
+  /** The register keeps one decimal of an area. */
+  decimal: 0.095,
   /** A figure that was only rounded or cut to a whole number. */
   wholeUnit: 1,
   /** Listings also quote the day on which the certificate was filed or sent. */
@@ -53,10 +55,12 @@ export const MAX_SIDE_ELECTRICITY_SHARE = 0.4;
 export const TELLING_EMISSIONS_KG = 15;
 
 /**
- * A match needs one finding that `identifies` and none that `contradicts`.
- * One that `departs` is shown to the user, but has a common innocent cause.
+ * A match needs one finding that `identifies`, and none that `doubts` or `contradicts`.
+ * One that `departs` has a common innocent cause. One that `doubts` may have, but
+ * is also just what the twin house next door would show.
  */
-export type Verdict = 'identifies' | 'agrees' | 'departs' | 'contradicts';
+export type Verdict =
+  'identifies' | 'agrees' | 'departs' | 'doubts' | 'contradicts';
 export type Grade = {verdict: Verdict; odds: number};
 const grade = (verdict: Verdict, odds: number): Grade => ({verdict, odds});
 
@@ -65,6 +69,8 @@ export const RESEMBLANCE = {
   /** A figure with decimals is one in dozens, yet often copied as it is. */
   areaToTheDecimal: grade('agrees', 8),
   areaToTheMetre: grade('agrees', 1),
+  /** Fewer agents drop the decimals than round them. */
+  areaCut: grade('agrees', 0.35),
   /** A minority of listings, spread over more values. */
   areaRounded: grade('agrees', 0.15),
   areaLoose: grade('departs', 0.04),
@@ -94,18 +100,20 @@ export const RESEMBLANCE = {
 export const EVIDENCE = {
   /** Certificates are spread over some 1,400 working days. */
   sameDay: grade('identifies', 600),
-  sameWeek: grade('departs', 5),
+  sameWeek: grade('doubts', 5),
   otherDay: grade('contradicts', 0.02),
   /** A class spans about 70 kWh. */
   sameConsumption: grade('identifies', 40),
   /** Several ratios are tried, so one fits by chance more often. */
   convertedConsumption: grade('identifies', 6),
   /** Lower by no more than a new electricity factor could explain. */
-  lowerConsumption: grade('departs', 0.5),
+  lowerConsumption: grade('doubts', 0.5),
   otherConsumption: grade('contradicts', 0.03),
   /** Costs spread by a quarter either way among homes of one area and class. */
-  sameCost: grade('identifies', 25),
-  roundedCost: grade('departs', 1),
+  sameCost: grade('identifies', 30),
+  /** Ten roundings seldom all fall one way. */
+  closeCost: grade('identifies', 10),
+  roundedCost: grade('doubts', 1),
   otherCost: grade('contradicts', 0.03),
   /** Emissions mostly follow from consumption, so they add little. */
   sameEmissions: grade('agrees', 4),
@@ -113,9 +121,11 @@ export const EVIDENCE = {
   otherEmissions: grade('contradicts', 0.05),
   /** Gardens spread over hundreds of square metres. */
   sameLand: grade('agrees', 100),
+  /** A round figure is exact for one plot in ten, and rounded for the rest. */
+  sameRoundLand: grade('agrees', 25),
   roundedLand: grade('agrees', 5),
   /** The property may span several plots. */
-  smallerLand: grade('departs', 0.25),
+  smallerLand: grade('doubts', 0.25),
   largerLand: grade('contradicts', 0.05),
   pool: grade('agrees', 4),
   /** The plan lacks recent and above-ground pools. */

@@ -1,4 +1,5 @@
 import {cityCodeOf} from '@lopin/domain/commune';
+import {refOfPlotId} from '../../atlas/ids';
 import type {Services} from '../../services';
 import type matchTask from '../match/matchTask';
 import {MAX_MUNICIPALITIES} from '../match/thresholds';
@@ -45,12 +46,17 @@ export const byRecords = async (
   );
 
   const [first] = leaders;
-  if (isClear && first?.certificate) {
-    return openCertificate(first.certificate, first.why, atlas);
+  const winner = isClear && atlas.certificate(first?.certificate?.id ?? '');
+  if (first && winner) {
+    return openCertificate(winner, first.why, atlas);
   }
   const offers = leaders.flatMap(({plot, certificate, why}) =>
     plot
-      ? {...why, cadastralRef: plot.cadastralRef, address: certificate?.address}
+      ? {
+          ...why,
+          cadastralRef: refOfPlotId(plot.plotId),
+          address: certificate?.address,
+        }
       : [],
   );
   if (offers.length > 0) {

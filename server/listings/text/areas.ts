@@ -17,9 +17,9 @@ const CUES = cuesOf({
   // "4 chambres 120 m²" is a headline, where "4 chambres de 12 m²" is not.
   headline: String.raw`\d chambres?(?![ ,]{0,2}(?:d[e'o]|\())`,
   part: PART_WORDS,
-  land: LAND_WORDS,
+  land: `${LAND_WORDS}|(?:ensemble|le tout|edifiee?|batie?|implantee?) sur`,
   living: 'habitables?|carrez|boutin',
-  home: `${HOUSE_WORDS}|${FLAT_WORDS}|[tf][1-9]|\\d ?pieces?|propriete|plain-pied`,
+  home: `${HOUSE_WORDS}|${FLAT_WORDS}|[tf][1-9]|\\d ?pieces?|propriete|logement|ce bien|plain-pied`,
 });
 const NAMED_AFTER = new RegExp(
   String.raw`^ ?(?:environ |env\.? )?\(?(?:(?<living>hab|(?:loi )?carrez|de surface habitable)|de (?<land>${LAND_WORDS})|(?<part>de (?:${PART_WORDS})|au sol|utiles))(?![a-z]{0,9} ?:)`,

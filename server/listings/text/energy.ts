@@ -19,17 +19,22 @@ const LEGEND = new RegExp(
   String.raw`(?:[<≤] ?=? ?\d{1,3}\s)?\b${[...'abcdefg'].join(String.raw`\b(?:[^a-z]| a (?=\d)){1,24}\b`)}\b`,
   'g',
 );
-const FIGURE_WITH_UNIT = String.raw`(?<ahead>\d{1,4}(?:[.,]\d{1,2})?)(?: ?k[a-z\d /.]{1,16}an)?`;
+const FIGURE_WITH_UNIT = String.raw`\d{1,4}(?:[.,]\d{1,2})?(?: ?k[a-z\d /.]{1,16}an)?`;
 /** "A venir", "a été" and "d'un" are words, not classes. */
-const LETTER = String.raw`[b-g](?![a-z'\d]|\.[a-z])|a(?= ?(?:[^a-z\d' ]|$)| (?:et|ges|classe|indice|avec)\b)`;
+const LETTER = String.raw`(?<letter>[b-g]|a(?! (?:\d|(?:[a-z]{1,12}(?:er|ir|re)|ete|jour|une?|l[ae]?|ce|bien|deja|obtenu|disposition)\b)))(?![a-z'\d]|\.[a-z])`;
+const LINKING_WORDS = String.raw`(?:(?:est|en|de|classee?|note|lettre|categorie|excessive)[\s:]{1,3}){0,3}`;
+/** With no unit, a figure must not begin a date, a range, an area or a sum. */
+const BARE_FIGURE = String.raw`(?<figure>\d{1,3})(?![\d/]|[.,-]\d| a \d| \d{3}\b| ?(?:[k€%]|m2|euro|piece|chambre|lots?\b)|(?:er)? [a-z.]{3,10} 20\d\d)`;
 
-const ratingAfter = (label: string) =>
-  new RegExp(
-    String.raw`\b(?:${label})\b\)?[\s:=-]{0,4}(?:(?:est|en|de|classee?|note|lettre|categorie|excessive)[\s:]{1,3}){0,3}(?:${FIGURE_WITH_UNIT}[\s/-]{0,3})?[("']? ?(?<letter>${LETTER})(?:[ (:/-]{1,3}(?:indice )?(?<behind>\d{1,4})(?= ?(?:[)\n;/-]|[.,](?!\d)|et\b|ges\b|$)))?`,
-    'g',
-  );
-const ENERGY_RATING = ratingAfter(ENERGY_LABEL);
-const GHG_RATING = ratingAfter(GHG_LABEL);
+/** "DPE : D (206)", "DPE 206 kWh/m²/an (D)", "classé D au DPE" and "Valeur DPE : 206". */
+const wordingsOf = (label: string) =>
+  [
+    String.raw`\b(?:${label})\b\)?[\s:=-]{0,4}${LINKING_WORDS}(?:${FIGURE_WITH_UNIT}[\s/-]{0,3})?[("']? ?${LETTER}(?:[ (:/]{1,3}(?:indice )?${BARE_FIGURE})?`,
+    String.raw`\b(?:classee?|notee?) ${LETTER} (?:au|en) (?:${label})\b`,
+    String.raw`\b(?:${label}) ?: ?${BARE_FIGURE}`,
+  ].map(pattern => new RegExp(pattern, 'g'));
+const ENERGY_RATING = wordingsOf(ENERGY_LABEL);
+const GHG_RATING = wordingsOf(GHG_LABEL);
 
 const CONSUMPTION = new RegExp(`(?<figure>${NUMBER})\\s?kwh?`, 'g');
 const EMISSIONS = new RegExp(
@@ -42,20 +47,17 @@ const OTHER_ENERGY =
   /^ ?(?:ef|\/ ?an(?! ?\/ ?m2)|par an|c\b)|^\S{0,9} \(?(?:d'|en )?(?:energie )?finale(?! ?:)/;
 const SCALE_STEP = /(?:[<>≤≥]|\d (?:a|-)|(?:moins|plus) de) ?$/;
 
-const readRating = (text: string, pattern: RegExp) => {
-  const found = Array.from(text.matchAll(pattern), match => match.groups!);
-  const letter = unanimous(found.map(groups => groups.letter));
-  const figures = found.map(({ahead, behind}) => ahead ?? behind);
-  return {
-    letter: letter?.toUpperCase(),
-    figure: letter && figures.find(Boolean),
-  };
+const readRating = (text: string, wordings: RegExp[]) => {
+  const found = wordings.flatMap(wording => [...text.matchAll(wording)]);
+  const agreed = (name: string) =>
+    unanimous(found.flatMap(({groups}) => groups?.[name] ?? []));
+  return {letter: agreed('letter')?.toUpperCase(), figure: agreed('figure')};
 };
 
 const isPrimaryPerM2 = ({before, after}: Hit) =>
-  /^(?: ?ep|.{0,8}m2)/.test(after) || /dpe|conso|energ/.test(before)
-    ? lastCue(before, ENERGY_KINDS) !== 'final' && !OTHER_ENERGY.test(after)
-    : false;
+  (/^(?: ?ep|.{0,8}m2)/.test(after) || /dpe|conso|energ/.test(before)) &&
+  lastCue(before, ENERGY_KINDS) !== 'final' &&
+  !OTHER_ENERGY.test(after);
 
 const figuresOf = (text: string, pattern: RegExp) =>
   scan(text, pattern, {reach: 50, until: /[.!?]\s|kwh/}).filter(
