@@ -39,6 +39,7 @@ const town = {
         ],
       },
     },
+    {outline: box(300, -500, 500, 1000)},
   ],
   buildings: [box(2, 2, 10)],
   pools: [box(2, 30, 8, 5)],
