@@ -240,3 +240,9 @@ test('the aerial switch changes the type of the map', () => {
   update({mapType: 'aerial'});
   expect(map().props.mapType).toBe('hybrid');
 });
+
+test('a later pin is drawn over an earlier one', () => {
+  renderMap({pins: [pin('a'), pin('b')]});
+  const [under, over] = drawn('marker');
+  expect(over.zIndex).toBeGreaterThan(under.zIndex);
+});

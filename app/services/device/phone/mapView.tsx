@@ -117,6 +117,7 @@ export const createMapView = ({MapView, Marker, Polygon, UrlTile}: Library) => {
               key={slot}
               coordinate={toLatLng(pin.point)}
               anchor={CENTRED}
+              zIndex={slot}
               opacity={pin === PARKED_PIN ? 0 : 1}
               stopPropagation
               onPress={() => handlePinPress(pin)}>
