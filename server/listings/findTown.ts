@@ -4,6 +4,7 @@ import type {Gazetteer} from '../places/gazetteer';
 import type {Services} from '../services';
 import type {Clues, TownMention} from './clues';
 import {unanimous} from './text/scan';
+import {readTownMentions} from './text/towns';
 
 const POSTCODE = /\b\d{5}\b/;
 
@@ -14,6 +15,7 @@ const mentionsIn = (clues: Clues): TownMention[] => {
     {names: [communeCode ?? '']},
     {names: [town.replace(POSTCODE, '')], postcode, department},
     {names: [], postcode},
+    ...readTownMentions(clues.address ?? ''),
     ...towns,
   ];
 };

@@ -1,3 +1,4 @@
+import {splitRef} from '@lopin/domain/cadastralRef';
 import type {Candidate, ListingAnswer} from '@lopin/domain/listing';
 import type {Atlas} from '../atlas/openAtlas';
 import type {Services} from '../services';
@@ -55,6 +56,16 @@ export const resolveListing = async (
     propertyType: propertyTypeOf(clues),
   };
   const {offers = [], ...verdict} = await locate(listing, services);
+  // Without their addresses, candidates still go by their references.
+  await Promise.allSettled(
+    offers.map(({cadastralRef}) =>
+      services.atlas.ensure(
+        splitRef(cadastralRef).communeCode,
+        ['addresses'],
+        'tap',
+      ),
+    ),
+  );
   return {
     ...verdict,
     candidates: toCandidates(offers, services.atlas),

@@ -19,16 +19,17 @@ const SPELLED_OUT = new Map(
 );
 const PARTICLE = /^(de|du|des|d|la|le|les|l)$/;
 
-/** The words that count, however the address is spelt. */
-export const addressWords = (address: string): string[] =>
+/** The words that count, spelt one way, each followed by a space. */
+const spell = (address: string): string =>
   (foldText(address).match(/\d+|[a-z]+/g) ?? [])
     .filter(word => !PARTICLE.test(word))
-    .map(word => SPELLED_OUT.get(word) ?? word);
+    .map(word => `${SPELLED_OUT.get(word) ?? word} `)
+    .join('');
 
 export const hasHouseNumber = (address: string) => /^\d/.test(address);
 
 const streetOf = (address: string) =>
-  `${addressWords(address).join(' ')} `
+  spell(address)
     .replace(/^\d+ (bis |ter |quater |[a-d] )?/, '')
     .replace(/\d{5} .*/, '');
 
@@ -36,19 +37,21 @@ const streetOf = (address: string) =>
 export const namesStreet = (written: string, recorded: string): boolean =>
   streetOf(written).startsWith(streetOf(recorded) || '?');
 
+type Guess = {name: string; city: string};
+
 /**
  * A geocoder answers any text with its nearest guess. This holds its guess to the
- * same number and street, which only the town may follow.
+ * same number and street, which only the town may follow, and must if it is unknown.
  */
 export const isSameAddress = (
   written: string,
-  {name, city}: {name: string; city: string},
+  {name, city}: Guess,
+  isTownKnown: boolean,
 ): boolean => {
-  const words = addressWords(written);
-  const wanted = addressWords(name);
-  const next = words[wanted.length];
+  const [text, street, town] = [spell(written), spell(name), spell(city)];
+  const rest = text.slice(street.length);
   return (
-    wanted.every((word, index) => word === words[index]) &&
-    (!next || /^\d{5}$/.test(next) || next === addressWords(city)[0])
+    text.startsWith(street) &&
+    (rest.startsWith(town) || (isTownKnown && /^(\d{5} |$)/.test(rest)))
   );
 };

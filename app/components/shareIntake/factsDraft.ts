@@ -57,7 +57,9 @@ const readFigures = (draft: FactsDraft) => {
   const faults: Faults = draft.town.trim() ? {} : {town: 'empty'};
 
   for (const name of isLand ? ([needed] as const) : FIGURES) {
-    const {value, fault} = readTypedNumber(draft[name], UNITS[name]);
+    // Listings spell this unit in many ways, and it gets pasted with its figure.
+    const typed = draft[name].replace(/kwh.*/i, UNITS.consumptionKwhM2Year);
+    const {value, fault} = readTypedNumber(typed, UNITS[name]);
     facts[name] = value;
     if (!listingFactsSchema.shape[name].safeParse(value).success) {
       faults[name] = 'outOfRange';

@@ -3,7 +3,7 @@ import {findPlotsByRef, plotQueriesIn} from '../../places/plotsByRef';
 import type {Services} from '../../services';
 import {communeOfAddress} from '../../sources/addressId';
 import {MAX_MUNICIPALITIES} from '../match/thresholds';
-import {oneOrSeveral, openCertificate, type Step} from './step';
+import {briefly, oneOrSeveral, openCertificate, type Step} from './step';
 
 /** A property on several plots has them all as candidates. */
 export const byReference: Step = async (
@@ -30,18 +30,19 @@ export const byReference: Step = async (
     throw failure;
   }
   return oneOrSeveral(
-    plots
-      .slice(0, MAX_CANDIDATES)
-      .map(({cadastralRef}) => ({
-        cadastralRef,
-        reasons: [{kind: 'reference'}],
-      })),
+    plots.slice(0, MAX_CANDIDATES).map(({cadastralRef}) => ({
+      cadastralRef,
+      reasons: [{kind: 'reference'}],
+    })),
   );
 };
 
 /** Asks the register for the one certificate, rather than load its whole town. */
 const fetchCertificate = async (id: string, {atlas, sources}: Services) => {
-  const found = await sources.certificates.byNumber(id);
+  const found = await sources.certificates.byNumber(
+    id,
+    briefly('certificates'),
+  );
   const link =
     found?.addressId && found.hasHouseNumber
       ? await atlas.findPlotOfAddress({

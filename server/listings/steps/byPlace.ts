@@ -3,7 +3,13 @@ import type {Services} from '../../services';
 import {MAX_MUNICIPALITIES} from '../match/thresholds';
 import {hasHouseNumber, isSameAddress} from '../streets';
 import {byRecords} from './byRecords';
-import {oneOrSeveral, withNeighbours, type Offer, type Step} from './step';
+import {
+  briefly,
+  oneOrSeveral,
+  withNeighbours,
+  type Offer,
+  type Step,
+} from './step';
 
 /** The house number, if there is exactly one such in the listing's municipalities. */
 const geocode = async (
@@ -11,27 +17,27 @@ const geocode = async (
   communeCodes: string[],
   {atlas, sources}: Services,
 ) => {
-  const [firstCode] = communeCodes;
-  if (!address || !hasHouseNumber(address) || !firstCode) {
+  if (!address || !hasHouseNumber(address)) {
     return undefined;
   }
-  const town = atlas.municipality(cityCodeOf(firstCode))?.name ?? '';
+  const [firstCode] = communeCodes;
+  const city = firstCode && atlas.municipality(cityCodeOf(firstCode))?.name;
   const queries =
-    communeCodes.length > MAX_MUNICIPALITIES
-      ? [{text: `${address} ${town}`}]
-      : communeCodes.map(communeCode => ({text: address, communeCode}));
+    firstCode && communeCodes.length <= MAX_MUNICIPALITIES
+      ? communeCodes.map(communeCode => ({text: address, communeCode}))
+      : [{text: `${address} ${city ?? ''}`}];
   const guesses = await Promise.all(
     queries.map(query =>
-      sources.geocoder.search({...query, type: 'housenumber'}),
+      sources.geocoder.search(
+        {...query, type: 'housenumber'},
+        briefly('geocoder'),
+      ),
     ),
   );
   const found = guesses
     .flat()
-    .filter(
-      guess =>
-        communeCodes.includes(guess.communeCode) &&
-        isSameAddress(address, guess),
-    );
+    .filter(({communeCode}) => !firstCode || communeCodes.includes(communeCode))
+    .filter(guess => isSameAddress(address, guess, !!firstCode));
   return found.length === 1 ? found[0] : undefined;
 };
 

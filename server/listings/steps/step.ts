@@ -7,6 +7,8 @@ import {
 import type {Atlas} from '../../atlas/openAtlas';
 import type {StoredCertificate} from '../../atlas/read/certificates';
 import type {Services} from '../../services';
+import type {SourceName} from '../../sources/baseUrls';
+import {SourceError} from '../../sources/SourceError';
 import type {Clues} from '../clues';
 import {NEARBY_RADIUS_M} from '../match/thresholds';
 
@@ -26,6 +28,16 @@ export type Step = (
   listing: Listing,
   services: Services,
 ) => Promise<Located | undefined>;
+
+const SOURCE_PATIENCE_MS = 10_000;
+
+/** A source whose rate limit is spent would hold a call for a minute. */
+export const briefly = (source: SourceName) => {
+  const patience = new AbortController();
+  const giveUp = () => patience.abort(new SourceError(source, 'took too long'));
+  setTimeout(giveUp, SOURCE_PATIENCE_MS).unref();
+  return {signal: patience.signal};
+};
 
 /** `first`, then the plots around a point, nearest first. */
 export const withNeighbours = async (

@@ -56,4 +56,4 @@ export const unanimous = <Value>(values: Value[]): Value | undefined =>
 
 /** Words after which a place is one that the property is near, not in. */
 export const NEARBY =
-  /\b(?:proches?|proximite|pres|pas d[eu]|min|mn|minutes?|km|metres|\d ?m|heures?|face|cote|portes|entre|vers|direction|acces|axe|metro|rer|tram|tramway|bus|station|arret|gare|loin|nord|sud|ouest|l'est|peripherie|agglomeration|vue)\b[^,:()]{0,25}\(?$/;
+  /\b(?:proches?|proximite|pres|pas d[eu]|min|mn|minutes?|km|metres|\d ?m|heures?|face|cote|portes|entre|vers|direction|acces|axe|metro|rer|tram|tramway|bus|station|arret|gare|loin|(?:nord|sud|ouest|l'est) de?|peripherie|agglomeration|vue sur)\b[^,:()]{0,25}\(?$/;

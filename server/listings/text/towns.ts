@@ -4,8 +4,8 @@ import {HEADLINE_LENGTH, isAgencys} from './address';
 import {CLAUSE_END, NEARBY, scan, type Hit} from './scan';
 
 const MAX_NAME_WORDS = 7;
-/** A listing names its town early; each mention costs a few look-ups. */
-const MAX_MENTIONS = 12;
+/** Of each kind. A listing names its town early, and each mention costs a few look-ups. */
+const MAX_MENTIONS = 5;
 
 const CODE =
   /(?<![\w.,/-])(?<postcode>\d{5})(?![\w/]|[.,]\d)|\((?<department>\d{2,3}|2[AB])\)/g;
@@ -13,8 +13,10 @@ const PRICE_OR_REFERENCE = {
   before: /\b(?:prix|ref|reference|mandat|annonce|lot|n°)[\s.:n°]{0,5}$/,
   after: /^ ?(?:€|eur|e\b|fai|hai|m2|kwh)/,
 };
-const ARRONDISSEMENT =
-  /\b(?:paris|lyon|marseille)[ (-]{1,2}\d{1,2}(?=(?:er|[eè](?:me)?)?\b(?![.,]\d| ?(?:m2|pi[eè]ce|min|km|\d{3}\b)))/gi;
+const ARRONDISSEMENTS = [
+  /\b(?<city>paris|lyon|marseille)[ (-]{1,2}(?<rank>\d{1,2})(?=(?:er|[eè](?:me)?)?\b(?![.,]\d| ?(?:m2|pi[eè]ce|min|km|\d{3}\b)))/gi,
+  /\b(?<rank>\d{1,2})\p{L}{1,4} arrondissement de (?<city>paris|lyon|marseille)/giu,
+];
 const CAPITALISED = String.raw`\p{Lu}[\p{L}'-]{0,40}`;
 const PROPER_NAME = new RegExp(
   String.raw`(?<!\p{L})${CAPITALISED}(?: (?:(?:sur|sous|en|de|du|des|la|le|les|lès|aux?|et) |[dl]'){0,2}${CAPITALISED}){0,6}`,
@@ -25,6 +27,9 @@ const INTRODUCED =
 /** In a headline the town follows the property with no word between. */
 const IN_HEADLINE =
   /(?:^|m2|pieces?|maison|appartement|studio|vendre|€)[ ,:-]{0,3}$/;
+
+const HEADLINE_WORDS =
+  /^(?:(?:vente|achat|exclusivit[eé]|maison|appartement|studio|terrain) )+|[ -]centre(?:.ville)?$/gi;
 
 /** Typed text may have no capitals to go by, but it ends with its town. */
 const LAST_WORDS = /(?<=(?: [aà]|,) )[\p{L}' -]{2,45}$/gu;
@@ -65,17 +70,26 @@ export const readTownMentions = (text: string): TownMention[] => {
       ...groups,
       names: [...runs(after, 'start'), ...runs(before, 'end')],
     }));
-  const names = find(PROPER_NAME);
-  const named = [
-    ...find(ARRONDISSEMENT),
-    ...names.filter(({before}) => INTRODUCED.test(before)),
-    ...names.filter(
+  const arrondissements = ARRONDISSEMENTS.flatMap(find).map(
+    ({groups: {city, rank}}) => ({names: [`${city} ${rank}`]}),
+  );
+  const properNames = find(PROPER_NAME);
+  const introduced = properNames
+    .filter(
+      ({before, found}) => INTRODUCED.test(before) && !/^rue /i.test(found),
+    )
+    .map(({found}) => ({names: runs(found, 'start')}));
+  // These count only whole: "Grand" and "Rue" are municipalities too.
+  const standingAlone = [
+    ...properNames.filter(
       ({before, after}) => IN_HEADLINE.test(before) && !/^ [a-z]/.test(after),
     ),
     ...(text.length <= HEADLINE_LENGTH ? find(LAST_WORDS) : []),
-  ].map(({found}) => ({names: runs(found, 'start')}));
-
+  ].map(({found}) => ({names: [found.replace(HEADLINE_WORDS, '')]}));
   // Five digits with no name beside them may be any number.
   const bare = coded.map(({postcode}) => ({names: [], postcode}));
-  return [...coded, ...named, ...bare].slice(0, MAX_MENTIONS);
+
+  return [coded, arrondissements, introduced, standingAlone, bare].flatMap(
+    mentions => mentions.slice(0, MAX_MENTIONS),
+  );
 };

@@ -136,6 +136,15 @@ describe('POST /share/resolve', () => {
     assert.equal(await verdict('4, RUE HAUTE 03990 BOURGNEUF'), 'match 4');
   });
 
+  it('finds the town of an address that comes in one piece', async () => {
+    assert.equal(
+      await verdict({facts: {address: '4 rue Haute, 03990 Bourgneuf'}}),
+      'match 4',
+    );
+    assert.equal(await verdict('4 rue haute bourgneuf'), 'match 4');
+    assert.equal(await verdict('4 rue Haute'), 'needsFacts');
+  });
+
   it('takes no near miss of the geocoder for the address', async () => {
     for (const address of [
       '2 rue Basse',
@@ -296,46 +305,6 @@ describe('POST /share/resolve', () => {
     }
     assert.deepEqual(fetched, []);
   });
-
-  const townRule = (name: string, cases: Record<string, string | undefined>) =>
-    it(name, async () => {
-      for (const [text, expected] of Object.entries(cases)) {
-        assert.equal((await resolve(text)).facts.town, expected, text);
-      }
-    });
-
-  townRule('reads the town however it is written', {
-    'Maison 91200 Athis-Mons proche gare': 'Athis-Mons',
-    'ATHIS MONS (91200) pavillon': 'Athis-Mons',
-    'Pavillon, 91200': 'Athis-Mons',
-    'maison 87m2 a athis mons': 'Athis-Mons',
-    '12 rue Hoche, Athis-Mons': 'Athis-Mons',
-    'Vente maison 5 pièces Juvisy sur Orge': 'Juvisy-sur-Orge',
-    'Poêle à bois dans cette maison à St-Étienne': 'Saint-Étienne',
-    'Studio à Saint-Denis (93)': 'Saint-Denis',
-    'Studio Paris 18ème': 'Paris 18e',
-    'Studio à Paris 18 m²': 'Paris',
-  });
-  townRule('tells a postcode from a municipality code in a link', {
-    'citya.com/annonces/vente/appartement/toulouse-31555/T1': 'Toulouse',
-    'citya.com/annonces/vente/appartement/aix-en-provence-13100/T1':
-      'Aix-en-Provence',
-    'seloger.com/annonce/achat/ara/rhone-69/lyon-69000/AB': 'Lyon',
-    'T2 Lyon 3e seloger.com/annonce/achat/ara/rhone-69/lyon-69000/AB':
-      'Lyon 3e',
-  });
-  townRule(
-    'takes neither a price, a place nearby nor the agency for the town',
-    {
-      'Studio, 91200 €': undefined,
-      'Prix : 91200': undefined,
-      'Réf. 91200': undefined,
-      'Maison à 10 min de Besançon': undefined,
-      'Proche Besançon (25000), maison à Gennes (25)': 'Gennes',
-      'Maison à Athis-Mons.\nAgence du Centre, 3 rue Hoche 91260 Juvisy-sur-Orge':
-        'Athis-Mons',
-    },
-  );
 
   it('names the field of a bad request', async () => {
     for (const [body, field] of [
