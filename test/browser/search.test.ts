@@ -77,8 +77,10 @@ describe('a search that matches 520 plots', () => {
     await pickMunicipality(phone, 'Millechamps');
     await readAllRows(phone, await run(phone));
     const row = rows(phone).filter({hasText: refOf(48)});
+    await row.hover();
     const before = await row.boundingBox();
-    await row.click();
+    // As long as a finger's press: react-native-web reports a scroll's end 100 ms late.
+    await row.click({delay: 200});
     await phone.page
       .getByRole('region', {name: 'Identity'})
       .getByText(refOf(48))

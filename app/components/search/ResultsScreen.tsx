@@ -23,6 +23,8 @@ const ResultsScreen = ({route, navigation}: ScreenProps<'Results'>) => {
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const {answer, isFinal} = results;
   const isSettled = isFinal && !results.missingDetails?.isSearching;
+  const isEmpty = isFinal && answer?.count === 0;
+  const showsMap = view === 'map' && !isEmpty;
   const found = answer && t('results.count', {count: answer.count});
   const count = found && !isFinal ? t('results.soFar', {found}) : found;
 
@@ -35,7 +37,7 @@ const ResultsScreen = ({route, navigation}: ScreenProps<'Results'>) => {
           <SaveButton request={request} />
         </>
       }>
-      {(answer || results.isSearching) && (
+      {(answer || results.isSearching) && !isEmpty && (
         <View style={styles.toolbar}>
           <View style={styles.views}>
             <Segments
@@ -60,10 +62,10 @@ const ResultsScreen = ({route, navigation}: ScreenProps<'Results'>) => {
       {answer ? (
         <View style={styles.fill}>
           {/* The list stays under the map, and so keeps its place. */}
-          <View aria-hidden={view === 'map'} style={styles.fill}>
+          <View aria-hidden={showsMap} style={styles.fill}>
             <ResultList request={request} answer={answer} results={results} />
           </View>
-          {view === 'map' && <ResultMap answer={answer} results={results} />}
+          {showsMap && <ResultMap answer={answer} results={results} />}
         </View>
       ) : (
         <ScrollView contentContainerStyle={styles.noAnswer}>

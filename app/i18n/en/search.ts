@@ -49,7 +49,8 @@ export default {
     hasBuilding: 'Building',
     hasPool: 'Swimming pool',
     zoneTypes: 'Planning zone',
-    zoneHint: 'The plot’s main zone. Building is usually allowed in U.',
+    zoneHint:
+      'The plot’s main zone, where a local plan is published. Building is usually allowed in U.',
   },
   certificate: {
     title: 'Energy certificate',

@@ -53,7 +53,7 @@ export default {
     hasPool: 'Piscine',
     zoneTypes: 'Zone d’urbanisme',
     zoneHint:
-      'La zone principale de la parcelle. En général, on peut construire en zone U.',
+      'La zone principale de la parcelle, si un plan local est publié. En général, on peut construire en zone U.',
   },
   certificate: {
     title: 'Diagnostic énergétique (DPE)',

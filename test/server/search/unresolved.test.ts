@@ -72,7 +72,10 @@ test('a street, an unknown number or another street links no plot, and is not as
   ];
   const {search, geocoderCalls} = await start(t, typed);
   await search();
-  assert.deepEqual(refsOf(await search()), [null, null, null]);
+  assert.deepEqual(
+    refsOf(await search()),
+    typed.map(() => null),
+  );
   assert.equal(geocoderCalls(), typed.length);
 });
 

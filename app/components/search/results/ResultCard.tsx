@@ -27,7 +27,7 @@ const ResultCard = ({row}: Props) => {
     certificate &&
     joined(
       certificate.dwellingType && t(`dwellings.${certificate.dwellingType}`),
-      t('row.rated', {date: unbroken(format.shortDate(certificate.issuedAt))}),
+      unbroken(t('row.rated', {date: format.shortDate(certificate.issuedAt)})),
     );
   const ratings = certificate && (
     <>
