@@ -33,7 +33,7 @@ export default {
     refNotOnPlan:
       'Cette référence ne figure pas au plan actuel. La parcelle a pu être divisée ou renumérotée.',
     registryUnavailable:
-      'Le cadastre ne répond pas : impossible de chercher une référence pour le moment.',
+      'Le cadastre ne répond pas : impossible de chercher une référence pour le moment.',
     geocoderUnavailable:
       'Le service d’adresses ne répond pas. Les communes et les références restent disponibles.',
   },
