@@ -27,7 +27,7 @@ const toBareUrl = (link: string): URL | null => {
   return URL.parse(address!.replace(/^(https?:\/\/)?/i, 'https://'));
 };
 
-export type ListingLink = {url: URL; clues: Clues};
+type ListingLink = {url: URL; clues: Clues};
 
 /** The first link to a listing in a text, and what its path tells. */
 export const findListingLink = (text: string): ListingLink | undefined => {

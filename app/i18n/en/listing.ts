@@ -30,7 +30,7 @@ export default {
   candidates: {
     title_one: '{{count}} possible plot',
     title_other: '{{count}} possible plots',
-    message: 'None is certain. Compare each with the listing’s photos.',
+    message: 'No certain match: compare with the listing’s photos.',
     matchTitle: 'The match and its neighbours',
     matchMessage: 'An address can sit on the plot next door.',
     map: 'Aerial map of the possible plots',

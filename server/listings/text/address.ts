@@ -11,7 +11,7 @@ const ADDRESS = new RegExp(
   'g',
 );
 const AGENCY_WORDS =
-  'agences?|cabinet|etude|office|notaires?|siege|bureaux|locaux|immobilier|immo|sarl|sas|eurl|rcs|rsac|siret|siren|cpi|carte pro[a-z]{0,12}|garanti[a-z]?|mediat[a-z]{3,5}|contact[a-z]{0,2}|retrouvez|rendez-vous|conseill[a-z]{2,4}|mandataire|syndic|orpi|century|laforet|foncia|citya|hoquet|iad|safti';
+  'agences?|cabinet|etude|office|notaires?|siege|bureaux|locaux|immobilier|immo|sarl|sas|eurl|rcs|rsac|siret|siren|cpi|carte pro[a-z]{0,12}|garanti[a-z]?|mediat[a-z]{3,5}|contact[a-z]{0,2}|retrouvez|rendez-vous|nous (?:voir|rencontrer|trouver|rendre)|vous (?:accueill|recev)[a-z]{1,3}|conseill[a-z]{2,4}|mandataire|syndic|orpi|century|laforet|foncia|citya|hoquet|iad|safti';
 const OWNERS = cuesOf({
   property: `${HOUSE_WORDS}|${FLAT_WORDS}|terrain|immeuble|propriete|bien(?: immobilier)?|[tf][1-9]|pieces|m2|vous (?:propose|presente)`,
   agency: AGENCY_WORDS,

@@ -204,6 +204,7 @@ describe('the place in a text', () => {
       'Studio de 30 m².\nMartin Immobilier\nAdresse : 8 avenue de Saint-Ouen',
       'Studio de 30 m².\nMartin & Fils\n8 avenue de Saint-Ouen\nTél. 01 99 00 12 34',
       'Pour visiter cet appartement, retrouvez-nous au 8 avenue de Saint-Ouen',
+      'Ce studio vous plaît, passez nous voir au 8 avenue de Saint-Ouen',
     ),
   );
   rule(
