@@ -76,4 +76,6 @@ export const MIGRATIONS = [
      saved_at INTEGER NOT NULL,
      UNIQUE (user_id, name, request)
    ) STRICT;`,
+
+  'ALTER TABLE purchases ADD COLUMN grace_stated_at INTEGER NOT NULL DEFAULT 0;',
 ];

@@ -4,6 +4,9 @@ import {ApiError, tryAgainLater} from '../http/ApiError';
 /** The bundle id on the App Store, and the package name on Google Play. */
 export const APP_ID = 'fr.lopin.app';
 
+/** As a `statedAt`, this outranks whatever the store goes on to say. */
+export const FINAL = Number.MAX_SAFE_INTEGER;
+
 /** What a store says of one payment. Instants are milliseconds. */
 export type Statement = {
   store: Store;

@@ -10,6 +10,7 @@ import {createPlayReaders} from './playPurchases';
 import {
   APP_ID,
   badReceipt,
+  FINAL,
   forgedNotification,
   type Statement,
   type StoreVerifier,
@@ -59,8 +60,8 @@ const toRefund = (voided: z.infer<typeof voidedSchema>): Statement => ({
   chainRef: voided.purchaseToken,
   quantity: 1,
   state: 'refunded',
-  // Final, since the API can go on showing a refunded order as active.
-  statedAt: Number.MAX_SAFE_INTEGER,
+  // The API can go on showing a refunded order as active.
+  statedAt: FINAL,
 });
 
 /** Google's clients, signed in with a service account's JSON key. */

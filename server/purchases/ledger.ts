@@ -6,7 +6,7 @@ import type {Database} from 'better-sqlite3';
 import {subYears} from 'date-fns/subYears';
 import {toInstant} from '../accounts/database';
 import type {Clock} from '../runtime';
-import type {Statement} from './StoreVerifier';
+import {FINAL, type Statement} from './StoreVerifier';
 
 type Row = Omit<Purchase, 'status' | 'startsAt' | 'endsAt'> & {
   state: Statement['state'];
@@ -21,21 +21,24 @@ const SELECT = `SELECT id, user_id AS userId, store, product, state,
   provider_ref AS providerRef, starts_at AS startsAt, ${ENDS_AT} AS endsAt
   FROM purchases`;
 const THIS_PAYMENT = 'store = @store AND provider_ref = @providerRef';
+const NEVER_PAID = "state IN ('pending', 'failed') AND verified_at IS NULL";
 
 /** The purchase records, from which every entitlement is derived. */
 export const createLedger = (db: Database, clock: Clock) => {
   const upsert = db.prepare(
     `INSERT INTO purchases (id, store, provider_ref, chain_ref, product, quantity,
-       state, stated_at, verified_at, starts_at, ends_at, grace_ends_at)
+       state, stated_at, starts_at, ends_at, grace_ends_at)
      VALUES (@id, @store, @providerRef, @chainRef, @product, @quantity,
-       @state, @statedAt, iif(@state = 'paid', @now, NULL),
-       ifnull(@startsAt, @now), ifnull(@endsAt, @now), ifnull(@graceEndsAt, 0))
+       @state, @statedAt, ifnull(@startsAt, @now), ifnull(@endsAt, @now), 0)
      ON CONFLICT (store, provider_ref) DO UPDATE SET
        state = @state, stated_at = @statedAt, quantity = @quantity,
-       verified_at = ifnull(verified_at, excluded.verified_at),
-       ends_at = ifnull(@endsAt, ends_at),
-       grace_ends_at = ifnull(@graceEndsAt, grace_ends_at)
+       ends_at = ifnull(@endsAt, ends_at)
      WHERE @statedAt > stated_at OR (@statedAt = stated_at AND state <> 'refunded')`,
+  );
+  // Dated apart, since a later receipt says nothing of the grace period.
+  const setGrace = db.prepare(
+    `UPDATE purchases SET grace_ends_at = @graceEndsAt, grace_stated_at = @statedAt
+     WHERE ${THIS_PAYMENT} AND @graceEndsAt NOT NULL AND @statedAt >= grace_stated_at`,
   );
   // The account that paid; else, once that is deleted, the one that took over the
   // subscription; else whoever presents the receipt.
@@ -43,10 +46,16 @@ export const createLedger = (db: Database, clock: Clock) => {
     `UPDATE purchases SET user_id = coalesce(
        (SELECT id FROM users WHERE id = lower(@accountId)),
        (SELECT user_id FROM purchases
-        WHERE store = @store AND chain_ref = @chainRef AND user_id NOT NULL
+        WHERE store = @store AND chain_ref IN (@chainRef, @replacedChainRef)
+          AND user_id NOT NULL
         ORDER BY ends_at DESC),
        (SELECT id FROM users WHERE id = @claimantId))
      WHERE ${THIS_PAYMENT} AND user_id IS NULL`,
+  );
+  // A pass must not run while it is nobody's.
+  const markVerified = db.prepare(
+    `UPDATE purchases SET verified_at = @now
+     WHERE ${THIS_PAYMENT} AND state = 'paid' AND user_id NOT NULL AND verified_at IS NULL`,
   );
   const dropPending = db.prepare(
     `DELETE FROM purchases
@@ -54,7 +63,7 @@ export const createLedger = (db: Database, clock: Clock) => {
        AND provider_ref <> @providerRef`,
   );
   const endReplaced = db.prepare(
-    `UPDATE purchases SET ends_at = min(ends_at, @now)
+    `UPDATE purchases SET ends_at = min(ends_at, @now), stated_at = ${FINAL}
      WHERE store = @store AND chain_ref = @replacedChainRef`,
   );
   const selectOne = db.prepare(`${SELECT} WHERE ${THIS_PAYMENT}`);
@@ -75,7 +84,7 @@ export const createLedger = (db: Database, clock: Clock) => {
      FROM purchases WHERE user_id = ? AND state = 'paid'`,
   );
   const removeDetached = db.prepare(
-    'DELETE FROM purchases WHERE user_id IS NULL AND ends_at < ?',
+    `DELETE FROM purchases WHERE user_id IS NULL AND (ends_at < ? OR ${NEVER_PAID})`,
   );
 
   const toPurchase = ({state, startsAt, endsAt, ...row}: Row): Purchase => {
@@ -106,7 +115,9 @@ export const createLedger = (db: Database, clock: Clock) => {
       graceEndsAt: statement.graceEndsAt,
     };
     upsert.run(values);
+    setGrace.run(values);
     giveOwner.run(values);
+    markVerified.run(values);
     if (statement.state === 'paid') {
       dropPending.run(values);
       endReplaced.run(values);

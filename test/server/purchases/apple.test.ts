@@ -179,6 +179,42 @@ describe('purchases from the App Store', () => {
     assert.equal((await user.read('/me')).plan, 'free');
   });
 
+  test('a grace period counts when a later receipt overtakes its notice, but not when its end does', async () => {
+    const user = await newUser(stack);
+    const paid = month(user);
+    stack.clock.advance(31 * DAY);
+    const gracePeriodExpiresDate = now() + 15 * DAY;
+    const grace = await notice('DID_FAIL_TO_RENEW', paid, {
+      gracePeriodExpiresDate,
+    });
+    await present(user, paid);
+    await send(grace);
+    assert.equal(await endOf(user, 'proUntil'), gracePeriodExpiresDate);
+    await send(await notice('EXPIRED', paid, {}));
+    await send(grace);
+    assert.equal(await endOf(user, 'proUntil'), paid.expiresDate);
+  });
+
+  test('a pass confirmed after its account was deleted waits for its next owner', async () => {
+    const gone = await newUser(stack);
+    const paid = pass(gone);
+    await gone.call('DELETE', '/me');
+    await send(await notice('ONE_TIME_CHARGE', paid));
+    stack.clock.advance(2 * DAY);
+    const earliestEnd = now() + DAY;
+    const {body} = await present(await newUser(stack), paid);
+    assert.ok(Date.parse(body.user.passUntil) >= earliestEnd);
+  });
+
+  test('a notification that comes before its receipt grants once', async () => {
+    const user = await newUser(stack);
+    const paid = pass(user);
+    await send(await notice('ONE_TIME_CHARGE', paid));
+    const end = await endOf(user, 'passUntil');
+    const {body} = await present(user, paid);
+    assert.equal(Date.parse(body.user.passUntil), end);
+  });
+
   test('notifications give the same result in any order, repeated or not', async () => {
     for (const order of ['01234', '43210', '3142031', '2403112']) {
       const user = await newUser(stack);

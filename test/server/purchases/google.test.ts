@@ -154,7 +154,7 @@ describe('purchases from Google Play', () => {
     );
   });
 
-  test('a subscription that replaces another ends it', async () => {
+  test('a subscription that replaces another ends it, for good', async () => {
     const [before, next] = [await newUser(stack), await newUser(stack)];
     await planBecomes(before, 'CANCELED', 1, inDays(20));
     await planBecomes(next, 'ACTIVE', 1, inDays(20), {
@@ -162,6 +162,21 @@ describe('purchases from Google Play', () => {
     });
     assert.equal((await before.read('/me')).plan, 'free');
     assert.equal((await next.read('/me')).plan, 'pro');
+    const late = await planBecomes(before, 'CANCELED', 1, inDays(20));
+    assert.equal(late.plan, 'free');
+  });
+
+  test('a replacement that names no account stays with the same user', async () => {
+    const user = await newUser(stack);
+    const replacement = {...user, id: 'replacement'};
+    const end = inDays(50);
+    await planBecomes(user, 'CANCELED', 1, inDays(20));
+    const {proUntil} = await planBecomes(replacement, 'ACTIVE', 1, end, {
+      linkedPurchaseToken: user.id,
+      externalAccountIdentifiers: undefined,
+    });
+    assert.equal(proUntil, end);
+    assert.match(play.posted.at(-1)!, /replacement:acknowledge$/);
   });
 
   test('an unknown token is a bad receipt, and a failing API is not', async () => {
