@@ -13,10 +13,11 @@ const exportSchema = z.object({
   savedPlots: z.array(savedPlotSchema),
   savedSearches: z.array(savedSearchSchema),
   purchases: z.array(purchaseSchema),
+  sessions: z.array(z.object({refreshedAt: instantSchema})),
 });
 
 export const meRoutes = (app: Api, {accounts, clock}: Services) => {
-  const {users, savedPlots, savedSearches, purchases} = accounts;
+  const {users, savedPlots, savedSearches, purchases, sessions} = accounts;
 
   app.get(
     '/me',
@@ -61,6 +62,7 @@ export const meRoutes = (app: Api, {accounts, clock}: Services) => {
         savedPlots: savedPlots.list(userId),
         savedSearches: savedSearches.list(userId),
         purchases: purchases.listOf(userId),
+        sessions: sessions.listOf(userId),
       };
     },
   );

@@ -3,6 +3,7 @@ import {SESSION_IDLE_DAYS} from '@lopin/domain/account';
 import type {Database} from 'better-sqlite3';
 import {subDays} from 'date-fns/subDays';
 import type {Clock} from '../runtime';
+import {toInstant} from './database';
 
 /** `generation` counts the rotations of its refresh token. */
 export type Session = {id: string; userId: string; generation: number};
@@ -16,6 +17,11 @@ export const createSessions = (db: Database, clock: Clock) => {
     `SELECT id, user_id AS userId, generation FROM sessions
      WHERE id = ? AND refreshed_at > ?`,
   );
+  const selectRefreshes = db
+    .prepare<[string], number>(
+      'SELECT refreshed_at FROM sessions WHERE user_id = ?',
+    )
+    .pluck();
   const remove = db.prepare('DELETE FROM sessions WHERE id = ?');
   const removeIdle = db.prepare('DELETE FROM sessions WHERE refreshed_at <= ?');
 
@@ -28,6 +34,8 @@ export const createSessions = (db: Database, clock: Clock) => {
 
   return {
     find,
+    listOf: (userId: string) =>
+      selectRefreshes.all(userId).map(at => ({refreshedAt: toInstant(at)})),
     open: (userId: string) => store({id: randomUUID(), userId, generation: 0}),
 
     /**

@@ -34,7 +34,7 @@ export const createSignInCodes = (
   );
   const insert = db.prepare(
     `INSERT INTO sign_in_codes (address_hash, code_hash, tries_left, sent_at)
-     VALUES (?, ?, ${MAX_TRIES}, ?)`,
+     VALUES (?, ?, 0, ?)`,
   );
   const remove = db.prepare('DELETE FROM sign_in_codes WHERE id = ?');
   const setTriesLeft = db.prepare(
@@ -68,6 +68,8 @@ export const createSignInCodes = (
         remove.run(row.lastInsertRowid);
         throw error;
       }
+      // Only now: a failed mail is not counted, and so must allow no guess.
+      setTriesLeft.run(MAX_TRIES, row.lastInsertRowid);
     },
 
     redeem: (email: string, code: string): boolean => {

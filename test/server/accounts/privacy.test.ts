@@ -85,6 +85,7 @@ describe('privacy', () => {
     const data = await user.read('/me/export');
     assert.equal(data.user.authSubject, user.email);
     assert.equal(data.user.consent.analytics, true);
+    assert.match(data.sessions.map(Object.values).join(), /^2030-05-01[^,]*$/);
     for (const list of [data.savedPlots, data.savedSearches, data.purchases]) {
       assert.deepEqual(
         list.map((item: any) => item.userId),
@@ -93,8 +94,12 @@ describe('privacy', () => {
     }
   });
 
-  test('deletion leaves no trace on disk but a detached purchase, for ten years', async () => {
+  test('deletion leaves no trace on disk but what was paid, detached, for ten years', async () => {
     const user = await userWithEverything('offer 310k');
+    await stack.call('PUT', '/dev/store', {body: {answer: 'pending'}});
+    const neverPaid = {product: 'pass_24h', accountId: user.id};
+    const {body} = await stack.post('/dev/store/orders', neverPaid);
+    await user.verify('apple', 'pass_24h', body.order.id);
     const traces = [user.email, user.id, 'offer 310k'];
     assert.deepEqual(traces.filter(isOnDisk), traces);
     await user.call('DELETE', '/me');

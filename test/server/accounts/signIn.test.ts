@@ -66,6 +66,17 @@ describe('sign-in codes', () => {
     assert.equal(await tryCode(email, newest), 200);
   });
 
+  test('a code cannot be tried before it is mailed, since a failed mail is not counted', async () => {
+    const {codes} = stack.services.accounts;
+    const email = newEmail();
+    let mailed = '';
+    await codes.send(email, async code => {
+      mailed = code;
+      assert.equal(await tryCode(email, code), 401);
+    });
+    assert.equal(await tryCode(email, mailed), 200);
+  });
+
   test('known and unknown addresses get the same answers', async () => {
     const known = newEmail();
     await stack.signIn(known);
