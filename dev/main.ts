@@ -57,6 +57,7 @@ await runCommand(async () => {
     host: flags.host,
     port: Number(flags.port),
   });
+  closeOnSignal(stack.close);
   stack.services.sales.keepFresh();
   console.log(`API: ${stack.url}`);
 
@@ -65,5 +66,4 @@ await runCommand(async () => {
     const preview = await servePreview(stack.url);
     console.log(`\nLopin is ready. Open ${preview.url}\n`);
   }
-  closeOnSignal(stack.close);
 });

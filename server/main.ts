@@ -12,6 +12,8 @@ import {
 
 await runCommand(async () => {
   const env = readEnvironment(serverSettingsSchema);
+  // The operator's folder may be open to all, and accounts.db must not be.
+  process.umask(0o077);
   const {app, services} = await buildServer({
     ...readEnvironment(dataSettingsSchema),
     clock: systemClock,

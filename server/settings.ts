@@ -50,13 +50,31 @@ export const dataSettingsSchema = z
   .and(sourceUrlsSchema);
 export type DataSettings = z.output<typeof dataSettingsSchema>;
 
+const isAddressOrRange = (text: string) =>
+  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(text.trim())
+    .success;
+
 export const serverSettingsSchema = z.object({
   LOPIN_HOST: z.string().default('127.0.0.1'),
   LOPIN_PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOPIN_TOKEN_SECRET: z.string().min(32, 'must hold 32 characters or more'),
-  LOPIN_SMTP_URL: z.url({protocol: /^smtps?$/}),
-  LOPIN_MAIL_FROM: z.string().default('Lopin <no-reply@lopin.fr>'),
-  LOPIN_TRUSTED_PROXIES: z.string().optional(),
+  LOPIN_SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: ({input}) =>
+      input ? 'must be like smtps://user:password@host' : undefined,
+  }),
+  LOPIN_MAIL_FROM: z
+    .string()
+    .regex(/\S@\S/, 'must hold an email address')
+    .optional(),
+  LOPIN_TRUSTED_PROXIES: z
+    .string()
+    .refine(
+      list => list.split(',').every(isAddressOrRange),
+      'must be IP addresses or ranges, comma-separated',
+    )
+    .optional(),
   LOPIN_CACHE_MB: z.coerce.number().min(1).default(2048),
   LOPIN_LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });

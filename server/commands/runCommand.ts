@@ -1,11 +1,13 @@
 /** A mistake in a command's flags or settings, told without a stack trace. */
 export class UsageError extends Error {}
 
+const FIRST_PARENT = process.ppid;
+
 const isUsageError = (error: unknown): error is Error =>
   error instanceof UsageError ||
   (error instanceof Error &&
     'code' in error &&
-    /^(ERR_PARSE_ARGS|EADDRINUSE)/.test(String(error.code)));
+    /^(ERR_PARSE_ARGS|EADDR|EACCES|ENOTDIR|EROFS)/.test(String(error.code)));
 
 export const runCommand = async (command: () => Promise<void>) => {
   try {
@@ -16,12 +18,15 @@ export const runCommand = async (command: () => Promise<void>) => {
   }
 };
 
-/** Closes cleanly on Ctrl-C or a service manager's stop. A second signal kills. */
+/** Closes cleanly on Ctrl-C, a service manager's stop, or the end of `npm run`. */
 export const closeOnSignal = (close: () => Promise<unknown>) => {
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      await close();
-      process.exit(0);
-    });
+  let closing: Promise<never> | undefined;
+  // Once, since Ctrl-C can come from both the terminal and npm.
+  const stop = () => (closing ??= close().then(() => process.exit(0)));
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+
+  // npm hands a signal to its shell, and Debian's dies without passing it on.
+  if (process.env.npm_lifecycle_event) {
+    setInterval(() => process.ppid !== FIRST_PARENT && stop(), 100).unref();
   }
 };
