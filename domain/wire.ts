@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 /** A calendar day, `YYYY-MM-DD`. Such strings sort as their dates do. */
 export const daySchema = z.iso.date();
-export const instantSchema = z.iso.datetime();
+export const instantSchema = z.iso.datetime({offset: true});
 
 export const toDay = (instant: Date): string =>
   instant.toISOString().slice(0, 10);

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {emailSchema} from '@lopin/domain/account';
 import {PASS_MS} from '@lopin/domain/entitlement';
+import {instantSchema} from '@lopin/domain/wire';
 import {z} from 'zod';
 import type {Api} from '../../server/http/createApi';
 import type {Statement} from '../../server/purchases/StoreVerifier';
@@ -8,7 +9,7 @@ import type {Services} from '../../server/services';
 
 const body = z.object({
   email: emailSchema,
-  passUntil: z.iso.datetime({offset: true}).nullable(),
+  passUntil: instantSchema.nullable(),
 });
 
 type PassFacts = Pick<

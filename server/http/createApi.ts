@@ -41,8 +41,13 @@ export const createApi = async (options: ServerOptions) => {
     throw new ApiError(404, 'not_found', 'There is no such route.');
   });
 
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(HEADERS);
+  app.addHook('onRequest', ({raw: {headers}}, reply, done) => {
+    // Many clients name a type on every call, and Fastify would refuse the empty body.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
+      delete headers['content-type'];
+    }
+    // Phones read the date to tell how wrong their own clock is.
+    reply.headers(HEADERS).header('date', options.clock.now().toUTCString());
     done();
   });
   app.addHook('onResponse', (request, reply, done) => {

@@ -208,6 +208,13 @@ describe('sessions', () => {
     assert.equal((await stack.get('/me', c.accessToken)).status, 200);
   });
 
+  test('a call with no body may still name a content type', async () => {
+    const {accessToken: token} = await stack.signIn(newEmail());
+    const headers = {'content-type': 'application/json'};
+    const {status} = await stack.call('DELETE', '/me', {token, headers});
+    assert.equal(status, 204);
+  });
+
   test('deleting the account ends every session, for good', async () => {
     const email = newEmail();
     const [phone, tablet] = [
