@@ -13,12 +13,14 @@ export type TypedRef = {
 const CODE = '(?:\\d{2}|2[ab])\\d{3}';
 const FULL_REF = new RegExp(
   `\\b(${CODE}) ?(\\d{3}) ?([0-9a-z]{2}) ?(\\d{4})\\b`,
+  'g',
 );
+/** The tax office's files put one more digit after the department. */
+const TAX_OFFICE_DIGIT = /\b(\d\d|2[ab])\d(?=\d{6}[0a-z][a-z]\d{4}\b)/g;
 const GLUED_CODE = new RegExp(`\\b(${CODE})(?=\\w)`);
 const LABELS =
   /\b(?:parcelles?|plot|cadastr\w+|ref|references?|prefixe?|section|sect|numero|number|num)\b ?/g;
-const LEADING_LINK =
-  /^(?:sise? |situee? )?(?:(?:sur la )?commune(?: de| d)?|a|in) /;
+const LEADING_LINK = /^(?:sise? |situee? )?(?:sur la|a|in) /;
 
 // Rue, Placé, Cours and Chemin are municipalities, but "rue du 8" is the start of a street.
 const STREET_OF_A_DATE = /\b(?:rue|place|cours|chemin) du \d/;
@@ -29,7 +31,7 @@ const SHORT_FORMS = [
   /^(?:(\d{3}) )?(\d{1,2}) (?:no? ?)?(\d{1,4})\b/,
 ];
 
-const toRef = (
+export const toRef = (
   place: string,
   [prefix, section = '', number = '']: (string | undefined)[],
 ): TypedRef => ({
@@ -44,10 +46,14 @@ const toRef = (
  * AO 18" from a section 18, so the caller keeps the readings whose place exists.
  */
 export const readTypedRefs = (text: string): TypedRef[] => {
-  const plain = plainWords(text.replace(/n[°º]/gi, ' ')).replace(LABELS, '');
-  const [, code, ...parts] = FULL_REF.exec(plain) ?? [];
-  if (code) {
-    return [toRef(code, parts)];
+  const plain = plainWords(text.replace(/n[°º]/gi, ' '))
+    .replace(LABELS, '')
+    .replace(TAX_OFFICE_DIGIT, '$1');
+  const full = Array.from(plain.matchAll(FULL_REF), ([, code = '', ...parts]) =>
+    toRef(code, parts),
+  );
+  if (full.length > 0) {
+    return full;
   }
   if (STREET_OF_A_DATE.test(plain)) {
     return [];
@@ -65,35 +71,4 @@ export const readTypedRefs = (text: string): TypedRef[] => {
       return toRef(place.trim().replace(LEADING_LINK, ''), shortParts);
     });
   });
-};
-
-const FULL_REF_IN_PROSE =
-  /\b((?:\d{2}|2[AB])\d{3})[ -]?(\d{3})[ -]?([0A-Z][A-Z])[ -]?(\d{4})\b/g;
-const LABEL_IN_PROSE = /\b(?:section|parcelles?|cadastr[a-zé]{1,5})[ :]{1,3}/gi;
-// Capitals only, and no measure after it: "parcelle de 612 m²" is no reference.
-const SHORT_REF_IN_PROSE =
-  /^(?:(\d{3}) ?)?(0?[A-Z]|[A-Z]{2})[ ,-]{0,2}(?:(?:[Nn][°ºo]|[Nn]um[ée]ro|parcelle) ?){0,2}(\d{1,4})\b/;
-const MEASURE =
-  /^(?:[.,]\d| \d{3}\b| ?[€%]| (?:k?m2?|mn|min(?:utes?)?|m[eè]tres?|ha|hectares?|ares?|euros?|pas)\b)/i;
-const LONGEST_SHORT_REF = 40;
-
-/**
- * The references in a description; a short one has no `place`. Numbered sections
- * are left out, since in prose they look like company numbers and measures.
- */
-export const findRefsInText = (prose: string): TypedRef[] => {
-  const text = prose.replace(/\s+/g, ' ');
-  const full = Array.from(
-    text.matchAll(FULL_REF_IN_PROSE),
-    ([, code = '', ...parts]) => toRef(code, parts),
-  );
-  const short = Array.from(text.matchAll(LABEL_IN_PROSE)).flatMap(label => {
-    const start = label.index + label[0].length;
-    const after = text.slice(start, start + LONGEST_SHORT_REF);
-    const [written, ...parts] = SHORT_REF_IN_PROSE.exec(after) ?? [];
-    return written && !MEASURE.test(after.slice(written.length))
-      ? toRef('', parts)
-      : [];
-  });
-  return [...full, ...short];
 };

@@ -8,16 +8,20 @@ export type TownMatch = {town: Town; former?: Town['former'][number]};
 const FIVE_DIGITS = /\b(?:\d{2}|2[ab])\d{3}\b/;
 const LEADING_ARTICLE = /^(?:l|le|la|les) /;
 
+const CORSICA = ['2A', '2B'];
+
+/** "Commune de Gennes", "F-91 200 Athis-Mons" and "Mans (Le)", as the official list has them. */
+const asListed = (key: string) =>
+  key
+    .replace(/^(?:commune(?: de| d)?|f(?= \d)) /, '')
+    .replace(/^(\d\d|2[ab]) (?=\d{3}\b)/, '$1')
+    .replace(/^(.+) (le|la|les|l)$/, '$2 $1');
+
 const compact = (key: string) => key.replaceAll(' ', '');
 
 const byImportance = (a: TownMatch, b: TownMatch) =>
   Number(!!a.former) - Number(!!b.former) ||
   b.town.population - a.town.population;
-
-const inDepartment =
-  (department: string) =>
-  ({town}: TownMatch) =>
-    departmentOf(town.code) === department;
 
 /** Otherwise "mar" would offer nothing but parts of Marseille. */
 const isUnnamedArrondissement = (key: string, typed: string) =>
@@ -70,33 +74,46 @@ export const createGazetteer = () => {
   };
   readFrenchTowns().forEach(add);
 
-  const departments = new Map(
-    [...departmentNames].flatMap(([code, name]) =>
-      [code, name].flatMap(text => [
-        [placeKey(text), code],
-        [placeKey(text).replace(LEADING_ARTICLE, ''), code],
-      ]),
-    ),
-  );
+  const departments = new Map([
+    ['20', CORSICA],
+    ['corse', CORSICA],
+    ['france', [...departmentNames.keys()]],
+  ]);
+  for (const [code, name] of departmentNames) {
+    for (const text of [code, name, `${name} ${code}`, `de ${name}`]) {
+      const key = placeKey(text);
+      departments.set(key, [code]);
+      departments.set(key.replace(LEADING_ARTICLE, ''), [code]);
+    }
+  }
+  const inDepartment =
+    (text: string) =>
+    ({town}: TownMatch) =>
+      departments.get(placeKey(text))?.includes(departmentOf(town.code));
 
   const named = (key: string): TownMatch[] =>
     [byName, byShortName].flatMap(index =>
       index.get(compact(key)).toSorted(byImportance),
     );
 
-  /** "Saint-Denis 93" or "Saint-Denis (La Réunion)". */
-  const namedInDepartment = (key: string): TownMatch[] =>
+  /** "Saint-Denis 93", "93 Saint-Denis", "Saint-Denis (La Réunion)" or "Annecy (Pringy)". */
+  const namedInTwoParts = (key: string): TownMatch[] =>
     [...key.matchAll(/ /g)].flatMap(({index}) => {
-      const department = departments.get(key.slice(index + 1));
-      return department
-        ? named(key.slice(0, index)).filter(inDepartment(department))
-        : [];
+      const [start, end] = [key.slice(0, index), key.slice(index + 1)];
+      const isPartOfStart = ({town, former}: TownMatch) =>
+        former && named(start).some(match => match.town === town);
+      return [
+        ...named(start).filter(inDepartment(end)),
+        ...named(end).filter(
+          /^\d/.test(start) ? inDepartment(start) : isPartOfStart,
+        ),
+      ];
     });
 
   const find = (key: string): TownMatch[] => {
     const code = FIVE_DIGITS.exec(key)?.[0].toUpperCase();
     const name = key.replace(FIVE_DIGITS, '').trim();
-    const withName = [...named(name), ...namedInDepartment(name)];
+    const withName = [...named(name), ...namedInTwoParts(name)];
     if (!code) {
       return withName;
     }
@@ -141,7 +158,8 @@ export const createGazetteer = () => {
      * What a finished text means: a whole name, with or without its department or
      * postcode, or five digits, which may be a postcode as well as a commune code.
      */
-    find: (text: string): TownMatch[] => eachTownOnce(find(placeKey(text))),
+    find: (text: string): TownMatch[] =>
+      eachTownOnce(find(asListed(placeKey(text)))),
 
     /** Names that start with the text, then those with a later word that does. */
     complete: (text: string): TownMatch[] => {

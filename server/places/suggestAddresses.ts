@@ -4,6 +4,8 @@ import type {GeocodedAddress, GeocoderQuery} from '../sources/geocoder';
 import {SourceError} from '../sources/SourceError';
 import {describeTown, type Directory} from './suggestTowns';
 
+export type AddressDirectory = Directory & Pick<CoreSources, 'geocoder'>;
+
 type Wait = {signal: AbortSignal; patienceMs: number};
 
 const toPlace = (
@@ -23,7 +25,7 @@ const toPlace = (
 
 /** The geocoder's addresses, and its municipalities, since it forgives typing slips. */
 export const suggestAddresses = async (
-  directory: Directory & Pick<CoreSources, 'geocoder'>,
+  directory: AddressDirectory,
   query: GeocoderQuery,
   {signal, patienceMs}: Wait,
 ): Promise<Places> => {

@@ -23,7 +23,7 @@ export const suggestPlaces = async (
   const wants = (wanted: typeof kind) => (kind ?? wanted) === wanted;
 
   const plots = wants('plot')
-    ? await suggestPlots(directory, text, near)
+    ? await suggestPlots(directory, {text, near}, signal)
     : null;
   // "RN 7 Lyon" is no plot on the plan, but its words may still be an address.
   if (

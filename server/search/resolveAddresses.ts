@@ -1,3 +1,4 @@
+import {givesHouseNumber} from '../places/streets';
 import type {Services} from '../services';
 import type {GeocodedAddress} from '../sources/geocoder';
 import type {Unplaced} from './query/readRows';
@@ -5,20 +6,12 @@ import type {Unplaced} from './query/readRows';
 // The same number in a street of a similar name scores up to about this.
 const MIN_SCORE = 0.7;
 
-const HOUSE_NUMBER = /(\d+)(?: ?(bis|ter|quater|[a-h])(?![a-z'’]))?/g;
-
-/** "12 bis" and "012B" are both "12b". */
-const houseNumbersIn = (text: string) =>
-  [...text.toLowerCase().matchAll(HOUSE_NUMBER)].map(
-    ([, number, suffix = '']) => Number(number) + suffix.charAt(0),
-  );
-
 /** A wrong plot is worse than none, so only the very house number counts. */
 const isHouseAt = ({communeCode, text}: Unplaced, found: GeocodedAddress) =>
   found.type === 'housenumber' &&
   found.communeCode === communeCode &&
   found.score >= MIN_SCORE &&
-  houseNumbersIn(text).includes(houseNumbersIn(found.name)[0] ?? '');
+  givesHouseNumber(text, found.name);
 
 /** Asks the geocoder for each address, twice at most, and stores its definite answers. */
 export const resolveAddresses = async (

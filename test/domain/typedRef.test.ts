@@ -2,11 +2,8 @@ import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import {CADASTRAL_REF, joinRef} from '@lopin/domain/cadastralRef';
 import {placeKey} from '@lopin/domain/placeName';
-import {
-  findRefsInText,
-  readTypedRefs,
-  type TypedRef,
-} from '@lopin/domain/typedRef';
+import {findRefsInText} from '@lopin/domain/refsInText';
+import {readTypedRefs, type TypedRef} from '@lopin/domain/typedRef';
 import fc from 'fast-check';
 
 const SEEDED = {seed: 20_270_107, numRuns: 1000};
@@ -98,6 +95,17 @@ describe('references in a description', () => {
     ]);
   });
 
+  it('are all found in a list, however a deed words it', () => {
+    for (const text of [
+      'parcelles cadastrées section A n° 251 et 252',
+      'section a sous les numéros 251, 252.',
+      'parcelles A 251p et A 252, 8 rue Haute',
+      'parcelles n° 251 et 252 de la section A',
+    ]) {
+      assert.deepEqual(found(text), ['0000A0251', '0000A0252'], text);
+    }
+  });
+
   it('are not confused with measures or company numbers', () => {
     for (const text of [
       'parcelle de 612 m²',
@@ -119,7 +127,15 @@ describe('a place’s key', () => {
       ['Saint-Étienne', 'st etienne', 'ST. ÉTIENNE'],
       ["L'Haÿ-les-Roses", 'l’hay les roses'],
       ['Paris 1er Arrondissement', 'paris 1', 'PARIS 01'],
-      ['Lyon 3e', 'lyon 3ème', 'Lyon 3 eme arr.'],
+      [
+        'Lyon 3e',
+        'lyon 3ème',
+        'Lyon 3 eme arr.',
+        'lyon3',
+        'Lyon IIIe',
+        '3e arrondissement de Lyon',
+      ],
+      ['Juvisy-sur-Orge', 'Juvisy s/ Orge'],
       ['Vandœuvre-lès-Nancy', 'vandoeuvre les nancy'],
     ]) {
       assert.equal(new Set(spellings.map(placeKey)).size, 1, spellings[0]);

@@ -79,12 +79,16 @@ const scoreOf = (query: Query, name: string[], context: string[]): number => {
   );
 };
 
+/** Paris files "134 bis" as "134 b", and the provider takes either for the other. */
+const foldSuffix = (word = '') =>
+  /^(?:bis|ter|quater)$/.test(word) ? word.charAt(0) : word;
+
 const hitIn = ({words, numbers}: Street, town: Town, query: Query): Hit => {
   const place = query.words.findIndex(word => /^\d{1,4}$/.test(word));
   const [number, suffix] = place < 0 ? [] : query.words.slice(place);
   const sameNumber = numbers.filter(({numero}) => numero === number);
   const house =
-    sameNumber.find(({rep}) => rep === suffix) ??
+    sameNumber.find(({rep}) => foldSuffix(rep) === foldSuffix(suffix)) ??
     sameNumber.find(({rep}) => !rep);
   const row = house ?? numbers[0];
   const context = [...town.words, row.code_postal];

@@ -1,6 +1,6 @@
 import {RATINGS} from '@lopin/domain/energy';
 import {distanceM} from '@lopin/domain/geo';
-import {namesStreet} from '../streets';
+import {namesStreet} from '../../places/streets';
 import {factorsSince, isSameWhole, type Comparison} from './finding';
 import {NEARBY_RADIUS_M, RESEMBLANCE, TOLERANCE} from './thresholds';
 

@@ -1,8 +1,10 @@
+import {splitRef} from '@lopin/domain/cadastralRef';
 import {MAX_CANDIDATES} from '@lopin/domain/listing';
 import {findPlotsByRef, plotQueriesIn} from '../../places/plotsByRef';
 import type {Services} from '../../services';
 import {communeOfAddress} from '../../sources/addressId';
-import {MAX_MUNICIPALITIES} from '../match/thresholds';
+import {MAX_MUNICIPALITIES, TOLERANCE} from '../match/thresholds';
+import {inDoubt, secondOpinion} from './secondOpinion';
 import {briefly, oneOrSeveral, openCertificate, type Step} from './step';
 
 /** A property on several plots has them all as candidates. */
@@ -54,19 +56,38 @@ const fetchCertificate = async (id: string, {atlas, sources}: Services) => {
   return found && {...found, ...link};
 };
 
-export const byCertificateNumber: Step = async (
-  {certificateId: id},
-  services,
-) => {
+/** Agents write a listing over an older one, and can leave its number in. */
+export const byCertificateNumber: Step = async (listing, services) => {
+  const {certificateId: id, livingAreaM2, communeCodes} = listing;
   const certificate =
     id &&
     (services.atlas.certificate(id) ?? (await fetchCertificate(id, services)));
   if (!certificate) {
     return undefined;
   }
-  return openCertificate(
+  const {livingAreaM2: value, dwellingType, plotRef} = certificate;
+  const hasAreas = livingAreaM2 && value && dwellingType !== 'building';
+  const isOtherSize =
+    hasAreas &&
+    Math.abs(value - livingAreaM2) > livingAreaM2 * TOLERANCE.areaShare;
+  // A listing may name the nearest city, so the town counts only when the area cannot.
+  const isOtherTown =
+    !hasAreas &&
+    plotRef &&
+    communeCodes.length > 0 &&
+    !communeCodes.includes(splitRef(plotRef).communeCode);
+
+  const numbered = await openCertificate(
     certificate,
-    {reasons: [{kind: 'certificateId', id}]},
+    {
+      reasons: [{kind: 'certificateId', id}],
+      differences: isOtherSize ? [{kind: 'livingArea', value}] : [],
+    },
     services.atlas,
   );
+  if (!isOtherSize && !isOtherTown) {
+    return numbered;
+  }
+  const {offers = []} = await secondOpinion(listing, services);
+  return inDoubt(offers, numbered.offers ?? []);
 };

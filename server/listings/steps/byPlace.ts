@@ -1,12 +1,14 @@
 import {cityCodeOf} from '@lopin/domain/commune';
+import {hasHouseNumber, isSameAddress} from '../../places/streets';
 import type {Services} from '../../services';
 import {MAX_MUNICIPALITIES} from '../match/thresholds';
-import {hasHouseNumber, isSameAddress} from '../streets';
 import {byRecords} from './byRecords';
+import {inDoubt, secondOpinion} from './secondOpinion';
 import {
   briefly,
   oneOrSeveral,
   withNeighbours,
+  type Listing,
   type Offer,
   type Step,
 } from './step';
@@ -41,8 +43,19 @@ const geocode = async (
   return found.length === 1 ? found[0] : undefined;
 };
 
-export const byAddress: Step = async ({address, communeCodes}, services) => {
-  const found = await geocode(address, communeCodes, services);
+/** The plot that the listing's certificate clearly is on, if its figures can tell. */
+const certifiedPlot = async (listing: Listing, services: Services) => {
+  const {certificateDate, consumptionKwhM2Year, yearlyCostMinEur} = listing;
+  if (!certificateDate && !consumptionKwhM2Year && !yearlyCostMinEur) {
+    return undefined;
+  }
+  const {outcome, offers} = await secondOpinion(listing, services);
+  return outcome === 'match' ? offers?.[0] : undefined;
+};
+
+/** An address may be the agency's after all, so a certificate elsewhere puts it in doubt. */
+export const byAddress: Step = async (listing, services) => {
+  const found = await geocode(listing.address, listing.communeCodes, services);
   if (!found) {
     return undefined;
   }
@@ -58,7 +71,13 @@ export const byAddress: Step = async ({address, communeCodes}, services) => {
     address: label,
     reasons: [{kind: 'address'}],
   };
-  return {outcome: 'match', offers: await withNeighbours([own], point, atlas)};
+  const certified = await certifiedPlot(
+    {...listing, address: undefined, communeCodes: [communeCode]},
+    services,
+  );
+  return certified && certified.cadastralRef !== own.cadastralRef
+    ? inDoubt([certified], [own])
+    : {outcome: 'match', offers: await withNeighbours([own], point, atlas)};
 };
 
 /** Among several plots around the point, the records may still single one out. */

@@ -6,6 +6,8 @@ const AREA = new RegExp(
   String.raw`(?<figure>${NUMBER}) ?(?:m ?2|metres? carres?|(?<unit>hectares?|ha|ares))\b`,
   'g',
 );
+/** "116 m² 20" is as often two figures, so only "116m²20" has decimals after its unit. */
+const TRAILING_DECIMALS = /(?<=\d) ?m2(\d\d)\b/g;
 /** As a deed writes it: "1 ha 06 a 12 ca". */
 const DEED_AREA =
   /\b(?:(?<ha>\d{1,3}) ?ha ?)?(?<a>\d{1,2}) ?a(?:res?)? ?(?<ca>\d{1,2}) ?(?:ca|centiares?)\b/;
@@ -16,7 +18,7 @@ const PART_WORDS =
 const CUES = cuesOf({
   // "4 chambres 120 m²" is a headline, where "4 chambres de 12 m²" is not.
   headline: String.raw`\d chambres?(?![ ,]{0,2}(?:d[e'o]|\())`,
-  part: PART_WORDS,
+  part: `${PART_WORDS}|(?:copropriete|residence) de(?= $)`,
   land: `${LAND_WORDS}|(?:ensemble|le tout|edifiee?|batie?|implantee?) sur`,
   living: 'habitables?|carrez|boutin',
   home: `${HOUSE_WORDS}|${FLAT_WORDS}|[tf][1-9]|\\d ?pieces?|propriete|logement|ce bien|plain-pied`,
@@ -47,7 +49,8 @@ const deedArea = (folded: string) => {
 
 /** The home's area and the land's, among those of every room and terrace. */
 export const readAreas = (folded: string) => {
-  const areas = scan(folded, AREA, {reach: 70, until: AREA_END}).map(hit => ({
+  const text = folded.replace(TRAILING_DECIMALS, ',$1 m2');
+  const areas = scan(text, AREA, {reach: 70, until: AREA_END}).map(hit => ({
     kind: kindOf(hit),
     m2: squareMetres(hit),
   }));

@@ -1,7 +1,7 @@
 import {toNumber} from '../clues';
 import {
-  CLAUSE_END,
   cuesOf,
+  lastClause,
   lastCue,
   NUMBER,
   scan,
@@ -12,13 +12,17 @@ import {
 const ENERGY_LABEL =
   "dpe|(?:classe|etiquette|note) (?:d')?energie|(?:classe|classement|etiquette|bilan|performance|consommation|diagnostic) energetique|(?<![a-z] )energie(?= ?:)";
 const GHG_LABEL =
-  'ges|(?:classe|etiquette) climat|climat(?= ?:)|effet de serre';
+  'ges|(?:classe|etiquette) climat|(?:climat|emissions?)(?= ?:)|effet de serre';
 
 /** The printed scale: "A B C D E F G", with or without each step's bounds. */
 const LEGEND = new RegExp(
   String.raw`(?:[<≤] ?=? ?\d{1,3}\s)?\b${[...'abcdefg'].join(String.raw`\b(?:[^a-z]| a (?=\d)){1,24}\b`)}\b`,
   'g',
 );
+/** "DPE/GES : D/B" and "DPE D/B". */
+const BOTH_CLASSES = /\bdpe(?: ?\/ ?ges)?[ :]{1,3}([a-g]) ?\/ ?([a-g])\b(?!')/g;
+/** "Classé F (376 kWh…": the unit tells which ladder it is. */
+const CLASS_BEFORE_KWH = /(?:\bclassee?|(?<=\d ?):)(?= [a-g] \(?\d{1,4} ?kwh)/g;
 const FIGURE_WITH_UNIT = String.raw`\d{1,4}(?:[.,]\d{1,2})?(?: ?k[a-z\d /.]{1,16}an)?`;
 /** "A venir", "a été" and "d'un" are words, not classes. */
 const LETTER = String.raw`(?<letter>[b-g]|a(?! (?:\d|(?:[a-z]{1,12}(?:er|ir|re)|ete|jour|une?|l[ae]?|ce|bien|deja|obtenu|disposition)\b)))(?![a-z'\d]|\.[a-z])`;
@@ -61,12 +65,15 @@ const isPrimaryPerM2 = ({before, after}: Hit) =>
 
 const figuresOf = (text: string, pattern: RegExp) =>
   scan(text, pattern, {reach: 50, until: /[.!?]\s|kwh/}).filter(
-    ({before}) => !SCALE_STEP.test(before.split(CLAUSE_END).at(-1)!),
+    ({before}) => !SCALE_STEP.test(lastClause(before)),
   );
 
 /** Both classes, and the figure behind each. */
 export const readEnergy = (folded: string) => {
-  const text = folded.replace(LEGEND, '|');
+  const text = folded
+    .replace(LEGEND, '|')
+    .replace(BOTH_CLASSES, 'dpe $1, ges $2')
+    .replace(CLASS_BEFORE_KWH, ' dpe');
   const energy = readRating(text, ENERGY_RATING);
   const ghg = readRating(text, GHG_RATING);
   const consumption = figuresOf(text, CONSUMPTION).find(isPrimaryPerM2);

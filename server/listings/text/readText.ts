@@ -1,6 +1,6 @@
 import {CERTIFICATE_NUMBER} from '@lopin/domain/listing';
+import {findRefsInText} from '@lopin/domain/refsInText';
 import {foldText} from '@lopin/domain/text';
-import {findRefsInText} from '@lopin/domain/typedRef';
 import {keepValid, type Clues} from '../clues';
 import {LINK} from '../readLink';
 import {readAddress} from './address';
@@ -16,8 +16,12 @@ import {readYearlyCost} from './yearlyCost';
 export const MAX_TEXT_LENGTH = 60_000;
 
 const CERTIFICATE_NUMBERS = new RegExp(`\\b${CERTIFICATE_NUMBER}\\b`, 'gi');
+const SPACED_NUMBER = /\b(\d{3}[\dab]) ?([a-z]) ?(\d{7}) ?([a-z])\b/g;
+/** A plot that the property overlooks, touches or is reached through. */
+const OTHER_PLOT =
+  /\b(?:servitude|droit de passage|acc[eè]s par|vue[^.,;\n]{0,15} sur|voisine? d|mitoyen(?:ne)? (?:d|à|avec)|contigu|attenante? [aà]|jouxt|face [aàd]|c[oô]t[eé] d)[^.,;\n]{0,80}|\bparcelles? [^.,;\n]{0,25} (?:voisine|mitoyenne|attenante|contigu)/gi;
 const OTHER_PROPERTIES =
-  /(?:\n|\. )(?:nos |les |des |autres )?(?:(?:annonces|biens|maisons|appartements|offres) similaires|autres (?:annonces|biens)|vous aimerez|ces (?:annonces|biens) (?:peuvent|pourraient))/i;
+  /(?:\n|\. )(?:nos |les |des |autres )?(?:(?:annonces|biens|maisons|appartements|offres) similaires|autres (?:annonces|biens)|vous aimerez|[aà] (?:d[eé]couvrir|voir) (?:aussi|[eé]galement)|vendus r[eé]cemment|derni[eè]res ventes|ces (?:annonces|biens) (?:peuvent|pourraient))/i;
 const NOT_OUR_POOL = {
   before:
     /\b(?:possib[a-z]+|sans|pas de|pour|projet|proches?|proximite|min|minutes|ecoles?|commerces|creer|construire|installer|accueillir)\b/,
@@ -53,7 +57,10 @@ export const readText = (raw: string): Clues => {
     ...readEnergy(folded),
     ...readYearlyCost(folded),
     certificateDate: readCertificateDate(folded),
-    certificateId: unanimous(folded.match(CERTIFICATE_NUMBERS) ?? []),
+    certificateId: unanimous(
+      folded.replace(SPACED_NUMBER, '$1$2$3$4').match(CERTIFICATE_NUMBERS) ??
+        [],
+    ),
     propertyType: readPropertyType(folded, !!areas.livingAreaM2),
     hasPool: mentionsPool(folded) || undefined,
     address,
@@ -61,7 +68,7 @@ export const readText = (raw: string): Clues => {
   return {
     ...facts,
     looseAddress,
-    refs: findRefsInText(text),
+    refs: findRefsInText(text.replace(OTHER_PLOT, '')),
     towns: readTownMentions(text),
   };
 };

@@ -35,11 +35,18 @@ export const scan = (
     };
   });
 
+export const lastClause = (before: string): string =>
+  before.split(CLAUSE_END).at(-1)!;
+
 /** Which named group of a global pattern matches last: the label nearest to a figure. */
 export const lastCue = (before: string, cues: RegExp): string | undefined => {
   const groups = [...before.matchAll(cues)].at(-1)?.groups ?? {};
   return Object.keys(groups).find(name => groups[name] !== undefined);
 };
+
+/** What stands between that label and the figure; all of `before` when it has no label. */
+export const sinceLastCue = (before: string, cues: RegExp): string =>
+  before.split(cues).at(-1)!;
 
 /** A global pattern for `lastCue`, with one group of words for each kind of cue. */
 export const cuesOf = (kinds: Record<string, string>): RegExp =>
@@ -55,5 +62,7 @@ export const unanimous = <Value>(values: Value[]): Value | undefined =>
   new Set(values).size === 1 ? values[0] : undefined;
 
 /** Words after which a place is one that the property is near, not in. */
-export const NEARBY =
-  /\b(?:proches?|proximite|pres|pas d[eu]|min|mn|minutes?|km|metres|\d ?m|heures?|face|cote|portes|entre|vers|direction|acces|axe|metro|rer|tram|tramway|bus|station|arret|gare|loin|(?:nord|sud|ouest|l'est) de?|peripherie|agglomeration|vue sur)\b[^,:()]{0,25}\(?$/;
+export const NEARBY_WORDS = String.raw`proches?|proximite|pres|pas d[eu]|min|mn|minutes?|km|metres|\d{1,4} ?m|heures?|face|a cote|derriere|angle|voisine?s?|limite|limitrophe|lisiere|bordure|jouxt[a-z]{1,3}|chere? que|encablures|portes|entre|vers|direction|acces|axe|metro|rer|tram|tramway|bus|station|arret|gare|loin|(?:nord|sud|ouest|l'est) de?|peripherie|agglomeration|vue(?: [a-z]{1,12})? sur`;
+export const NEARBY = new RegExp(
+  String.raw`\b(?:${NEARBY_WORDS})\b[^,:()]{0,25}\(?$`,
+);

@@ -1,7 +1,8 @@
+import {withPlainRanks} from '@lopin/domain/placeName';
 import {foldText} from '@lopin/domain/text';
 import type {TownMention} from '../clues';
 import {HEADLINE_LENGTH, isAgencys} from './address';
-import {CLAUSE_END, NEARBY, scan, type Hit} from './scan';
+import {lastClause, NEARBY, scan, type Hit} from './scan';
 
 const MAX_NAME_WORDS = 7;
 /** Of each kind. A listing names its town early, and each mention costs a few look-ups. */
@@ -13,10 +14,8 @@ const PRICE_OR_REFERENCE = {
   before: /\b(?:prix|ref|reference|mandat|annonce|lot|n°)[\s.:n°]{0,5}$/,
   after: /^ ?(?:€|eur|e\b|fai|hai|m2|kwh)/,
 };
-const ARRONDISSEMENTS = [
-  /\b(?<city>paris|lyon|marseille)[ (-]{1,2}(?<rank>\d{1,2})(?=(?:er|[eè](?:me)?)?\b(?![.,]\d| ?(?:m2|pi[eè]ce|min|km|\d{3}\b)))/gi,
-  /\b(?<rank>\d{1,2})\p{L}{1,4} arrondissement de (?<city>paris|lyon|marseille)/giu,
-];
+const ARRONDISSEMENT =
+  /\b(?<city>paris|lyon|marseille)[ (-]{1,2}(?<rank>\d{1,2})(?=(?:er|[eè](?:me)?)?\b(?![.,]\d| ?(?:m2|pi[eè]ce|min|km|\d{3}\b)))/gi;
 const CAPITALISED = String.raw`\p{Lu}[\p{L}'-]{0,40}`;
 const PROPER_NAME = new RegExp(
   String.raw`(?<!\p{L})${CAPITALISED}(?: (?:(?:sur|sous|en|de|du|des|la|le|les|lès|aux?|et) |[dl]'){0,2}${CAPITALISED}){0,6}`,
@@ -31,8 +30,10 @@ const IN_HEADLINE =
 const HEADLINE_WORDS =
   /^(?:(?:vente|achat|exclusivit[eé]|maison|appartement|studio|terrain) )+|[ -]centre(?:.ville)?$/gi;
 
-/** Typed text may have no capitals to go by, but it ends with its town. */
+/** Typed text may have no capitals to go by, but its town ends it or follows the property. */
 const LAST_WORDS = /(?<=(?: [aà]|,) )[\p{L}' -]{2,45}$/gu;
+const AFTER_THE_PROPERTY =
+  /(?<=(?:maison|appartement|studio|terrain|m2|vendre) [aà] )[\p{L}' -]{2,45}(?=[,.\n])/gu;
 
 /** A name of unknown length, as every run of words from one end, longest first. */
 const runs = (text: string, from: 'start' | 'end') => {
@@ -47,10 +48,11 @@ const runs = (text: string, from: 'start' | 'end') => {
 };
 
 const isHere = ({before}: Hit) =>
-  !isAgencys(before) && !NEARBY.test(before.split(CLAUSE_END).at(-1)!);
+  !isAgencys(before) && !NEARBY.test(lastClause(before));
 
 /** What may be the property's town, likeliest first. Only the list of municipalities can tell. */
-export const readTownMentions = (text: string): TownMention[] => {
+export const readTownMentions = (written: string): TownMention[] => {
+  const text = withPlainRanks(written);
   const find = (pattern: RegExp) =>
     scan(text, pattern, {reach: 80, until: null})
       .map(hit => ({
@@ -70,7 +72,7 @@ export const readTownMentions = (text: string): TownMention[] => {
       ...groups,
       names: [...runs(after, 'start'), ...runs(before, 'end')],
     }));
-  const arrondissements = ARRONDISSEMENTS.flatMap(find).map(
+  const arrondissements = find(ARRONDISSEMENT).map(
     ({groups: {city, rank}}) => ({names: [`${city} ${rank}`]}),
   );
   const properNames = find(PROPER_NAME);
@@ -84,6 +86,7 @@ export const readTownMentions = (text: string): TownMention[] => {
     ...properNames.filter(
       ({before, after}) => IN_HEADLINE.test(before) && !/^ [a-z]/.test(after),
     ),
+    ...find(AFTER_THE_PROPERTY),
     ...(text.length <= HEADLINE_LENGTH ? find(LAST_WORDS) : []),
   ].map(({found}) => ({names: [found.replace(HEADLINE_WORDS, '')]}));
   // Five digits with no name beside them may be any number.

@@ -8,7 +8,7 @@ const AMOUNT = new RegExp(
 );
 const CUES = cuesOf({
   energy:
-    "(?:usage|utilisation) standard|(?:depenses?|couts?|factures?|budget|frais)(?: [a-z]{3,12}){0,2} (?:d'|en |de l')?(?:energies?|energetiques?)|estimation des (?:couts|depenses)|depenses annuelles",
+    "(?:usage|utilisation) standard|(?:depenses?|couts?|factures?|budget|frais)(?: [a-z]{3,12}){0,2} (?:d'|en |de l')?(?:energies?|energetiques?)|estimation des (?:couts|depenses)|depenses annuelles|energie(?= ?: ?$)",
   other:
     "charges|taxe|foncier|honoraires|loyers?|prix(?! (?:moyens? )?de(?:s| l)[ ']energ)|quote-part|copropriete|travaux|capital|garantie",
 });

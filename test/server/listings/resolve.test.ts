@@ -107,10 +107,14 @@ describe('POST /share/resolve', () => {
       facts: {communeCode: TOWN, livingAreaM2: 87, energyClass: 'D', ...facts},
     });
 
-  it('gives no verdict until the town’s certificates are whole', async () => {
+  it('gives no verdict but on an address until the town’s certificates are whole', async () => {
     stack.faults.add({source: 'certificates', kind: 'cutOff'});
     const {status, headers} = await stack.post('/share/resolve', {text: DATED});
     assert.deepEqual([status, headers.has('retry-after')], [503, true]);
+    assert.match(
+      await verdict({text: DATED, facts: {address: '1 rue Haute'}}),
+      /^match 1/,
+    );
     stack.faults.clear();
     assert.equal(await verdict(DATED), 'match 1');
   });
@@ -134,6 +138,19 @@ describe('POST /share/resolve', () => {
       'match 2 1 3',
     );
     assert.equal(await verdict('4, RUE HAUTE 03990 BOURGNEUF'), 'match 4');
+  });
+
+  it('lets the user choose when a certificate number is another home’s', async () => {
+    const number = `N° ${certificateIdOf(3)}`;
+    assert.equal(await verdict(`${DATED} ${number}`), 'candidates 1 3');
+    assert.equal(await verdict(`Maison à Bourgneuf. ${number}`), 'match 3');
+  });
+
+  it('lets the user choose when the certificate is at another address', async () => {
+    const withAddress = (address: string) =>
+      verdict({text: DATED, facts: {address}});
+    assert.equal(await withAddress('4 rue Haute'), 'candidates 1 4');
+    assert.match(await withAddress('1 rue Haute'), /^match 1/);
   });
 
   it('finds the town of an address that comes in one piece', async () => {

@@ -49,6 +49,9 @@ describe('areas in a text', () => {
       livingAreaM2: 120,
       landAreaM2: undefined,
     },
+    'Dans une copropriété de 1 200 m², un 5 pièces de 116m²20': {
+      livingAreaM2: 116.2,
+    },
     'Duplex de 70 m² au sol (62,35 m² loi Carrez)': {livingAreaM2: 62.35},
     'Surface\n87 m²\nSurface du terrain\n612 m²': {
       livingAreaM2: 87,
@@ -74,6 +77,8 @@ describe('energy figures in a text', () => {
       {energyClass: 'D', ghgClass: 'B'},
       'DPE : D - GES : B',
       'dpe d ges b',
+      'DPE/GES : D/B',
+      'Classé D (206 kWh/m²/an). Émissions : 8 kg CO₂/m²/an (B)',
       'Classe énergie D, Classe climat B',
       'DPE classé en D (GES B).',
       'Diagnostic de performance énergétique (DPE)\nD\nGaz à effet de serre\nB',
@@ -166,6 +171,7 @@ describe('the certificate’s date in a text', () => {
       'Date de réalisation du diagnostic énergétique : 01/03/2025',
       'DPE réalisé le 1er mars 2025, valable jusqu’au 28/02/2035',
       'dpe du 1.3.25',
+      'DPE D (nouvelle méthode), réalisé par Allodiag le samedi 1er mars 2025',
       'Date du DPE\n2025-03-01',
       'Diagnostics effectués le 01 Mars 2025.',
     ),
@@ -180,6 +186,8 @@ describe('the certificate’s date in a text', () => {
       'DPE valable jusqu’au 11/03/2035',
       'Diagnostic amiante du 12/03/2025',
       'DPE : D\nDisponible le 12/03/2027',
+      'DPE D, ravalement voté le 12/03/2025',
+      'DPE : D\nGES : B\nAnnonce du 12/03/2025',
       'DPE sur demande au 06.12.25.10.11',
     ),
   );
@@ -192,6 +200,9 @@ describe('the place in a text', () => {
       {address: '8 avenue de saint-ouen'},
       '8 Avenue de Saint-Ouen 75018 Paris',
       'Appartement situé au 8 avenue de Saint-Ouen à Paris 18e',
+      'Notre agence a le plaisir de vous présenter, au 8 avenue de Saint-Ouen, un studio.',
+      'Studio au 4e étage du 8 avenue de Saint-Ouen',
+      `Studio 30 m² - 8 avenue de Saint-Ouen. ${'Très lumineux. '.repeat(20)}`,
       'L’agence du Nord vous propose ce studio, 8 avenue de Saint-Ouen, au calme.',
       `${'Très lumineux. '.repeat(20)}\nAdresse : 8 avenue de Saint-Ouen`,
     ),
@@ -217,6 +228,21 @@ describe('the place in a text', () => {
       'Appartement avec 1 place de parking',
     ),
   );
+  rule(
+    'an address that follows anything but the property is not its own',
+    all(
+      {address: undefined},
+      'Studio à deux pas du célèbre restaurant Le Bon Coin, 8 rue Haute',
+      'Studio à louer. Clés à retirer au 8 rue Haute',
+      'Studio derrière le 8 rue Haute',
+      'Studio, supermarché 8 rue Haute',
+      'Studio. Le marché, situé 8 rue Haute, ouvre tôt',
+      'Studio\nNord Transactions\n8 rue Haute',
+      'Ce bien vous est proposé par Nord Transactions, 8 rue Haute',
+      'Possibilité d’acquérir en sus un studio au 8 rue Haute',
+      'Studio.\nVendus récemment\nAppartement 23 m², 8 rue Haute',
+    ),
+  );
   rule('an address with no clear owner is kept apart', {
     [`${'Très lumineux. '.repeat(20)}\n8 avenue de Saint-Ouen`]: {
       address: undefined,
@@ -228,11 +254,21 @@ describe('the place in a text', () => {
 describe('other facts in a text', () => {
   rule('a certificate number is read, unless there are several', {
     'N° ADEME : 2575e0735390h.': {certificateId: '2575E0735390H'},
+    'DPE n° 2575 E 0735390 H': {certificateId: '2575E0735390H'},
     'DPE 2575E0735390H et 2375E0862999G': {certificateId: undefined},
   });
   rule(
     'a company’s number or a plot’s area is not a cadastral reference',
     all({refs: []}, 'SIRET 75118000120018', 'Sur une parcelle de 612 m²'),
+  );
+  rule(
+    'a neighbour’s plot is not the property’s',
+    all(
+      {refs: []},
+      'Maison avec vue dégagée sur la parcelle A 251',
+      'Terrain, servitude de passage sur la parcelle A 251',
+      'La parcelle A 251 voisine est inconstructible',
+    ),
   );
   rule('only the property’s own pool counts', {
     'Villa avec piscine chauffée': {hasPool: true},

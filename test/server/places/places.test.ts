@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, describe, it} from 'node:test';
+import {shortRef} from '@lopin/domain/cadastralRef';
 import {placesSchema} from '@lopin/domain/places';
 import {
   addressIdOf,
@@ -24,7 +25,19 @@ const PLOTS: [string[], string[]][] = [
       'parcelle AO18 paris 18ème',
       'AO 18, 75018 Paris',
       'Paris AO 18',
+      'Paris XVIIIe section AO n°18',
+      'parcelle 18 de la section AO à Paris 18',
+      'A PARIS (18ème arrondissement) 75018, 8 avenue de Saint-Ouen, cadastré section AO numéro 18',
+      'Paris 18e, cadastrée section AO numéro 18 lieudit 8 avenue de Saint-Ouen pour une contenance de 00 ha 03 a 12 ca',
     ],
+  ],
+  [
+    ['75118000AO0018', '75118000AO0019'],
+    ['paris 18 ao 18 et 19', 'AO 18, AO 19 75018'],
+  ],
+  [
+    ['75118000AO0018', '910270000A0251'],
+    ['75118000AO0018;910270000A0251', 'Paris 18 AO 18 et Athis-Mons A 251'],
   ],
   [
     ['910270000A0251'],
@@ -34,9 +47,17 @@ const PLOTS: [string[], string[]][] = [
       'section A numéro 251, ATHIS-MONS',
       'A 251 à Athis-Mons (91)',
       'Commune d’Athis-Mons, section A n°251',
+      '91 027 A 251',
+      '9100270000A0251',
+      'une maison à Athis-Mons cadastrée section A n° 251 lieudit Le Val',
+      'Parcelle 251 - Feuille 000 A 01 - Commune : ATHIS MONS (91)',
+      'ATHIS-MONS (91200)\nSection N° Lieudit Surface\nA 251 Le Val 00 ha 04 a 12 ca',
     ],
   ],
-  [['2A2470000A0537'], ['Porto-Vecchio A 537', '2a247 0A 537']],
+  [
+    ['2A2470000A0537'],
+    ['Porto-Vecchio A 537', '2a247 0A 537', 'Porto-Vecchio (Corse) A 537'],
+  ],
   [['691141010A0329', '691141590A0329'], ['Porte des Pierres Dorées A 329']],
   [
     ['691141010A0329'],
@@ -45,10 +66,15 @@ const PLOTS: [string[], string[]][] = [
       '69114 101A 329',
       '691010000A0329',
       'Jarnioux A 329',
+      'Porte des Pierres Dorées (Jarnioux) A 329',
+      'Porte des Pierres Dorées, commune déléguée de Jarnioux, section A n° 329',
     ],
   ],
   [['13001000BI0078', '13100000BI0078'], ['13100 BI 78']],
-  [['67049000520366'], ['67049 52 366', '67049000520366']],
+  [
+    ['67049000520366'],
+    ['67049 52 366', '67049000520366', '67049 section 52 n° 366/7'],
+  ],
 ];
 const UNLOADED = '03902';
 
@@ -100,7 +126,7 @@ describe('the search bar', () => {
 
   for (const [refs, texts] of PLOTS) {
     for (const text of texts) {
-      it(`reads "${text}" as ${refs.join(' and ')}`, async () => {
+      it(`reads ${JSON.stringify(text)} as ${refs.join(' and ')}`, async () => {
         const {items, notice} = await search(text);
         assert.deepEqual(
           items.map(({kind, cadastralRef}) => [kind, cadastralRef]),
@@ -140,6 +166,24 @@ describe('the search bar', () => {
     assert.equal((await search('rue du 8')).notice, undefined);
   });
 
+  it('does not take a building’s letter for a section', async () => {
+    const {items} = await search('Bât. A 1 rue Haute, Valmirande');
+    assert.equal(items[0]!.kind, 'address');
+  });
+
+  it('asks the geocoder for a postcode that the official list lacks', async t => {
+    const sample = await startTestStack({preload: []});
+    t.after(sample.close);
+    const {cadastralRef} = sample.stop('house');
+    const {postcode} = sample.tour.municipalities.find(({code}) =>
+      cadastralRef.startsWith(code),
+    )!;
+    const {body} = await sample.get(
+      `/places?q=${postcode} ${shortRef(cadastralRef)}`,
+    );
+    assert.equal(body.items[0]?.cadastralRef, cadastralRef);
+  });
+
   it('does not call a reference unknown when the registry is down', async () => {
     stack.faults.add({source: 'cadastre', kind: 'html'});
     assert.deepEqual(await search(refOf(1, UNLOADED)), {
@@ -152,7 +196,9 @@ describe('the search bar', () => {
     ['42218', 'st etienne', 'SAINT-ÉTIENNE', 'saint eti'],
     ['94038', 'l’hay les roses', 'Hay-les-Roses', 'lhay les roses'],
     ['97411', 'Saint-Denis 974', 'saint denis (Réunion)', '97400 St Denis'],
-    ['75056', 'paris'],
+    ['75056', 'paris', 'Paris, France'],
+    ['91027', '91 Athis-Mons', 'F-91 200 Athis-Mons', 'commune d’Athis-Mons'],
+    ['72181', 'Mans (Le)'],
     ['50502', 'Saint-Lô 50'],
     ['69383', 'lyon 3ème', 'Lyon 69003'],
     ['33063', '33075 Bordeaux Cedex'],

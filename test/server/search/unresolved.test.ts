@@ -68,6 +68,8 @@ test('a street, an unknown number or another street links no plot, and is not as
     'Rue Haute',
     '999 rue Haute',
     '7 bis rue Haute',
+    '7 D rue Haute',
+    'n 7, 99 rue Haute',
     '7 impasse des Hautes Vignes',
   ];
   const {search, geocoderCalls} = await start(t, typed);
