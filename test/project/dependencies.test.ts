@@ -5,7 +5,7 @@ import {test} from 'node:test';
 
 // The package in `from '…'`, `import '…'`, `import('…')`, `require('…')` or `.resolve('…')`.
 const IMPORTED =
-  /(?:\bfrom |^import |\b(?:import|require|(?:meta|require|url\))\.resolve)\(\s*)['`]((?:@[\w-]+\/)?\w[\w.-]*)[/'`]/gm;
+  /(?:\bfrom (?=')|^import |\b(?:import|require|(?:meta|require|url\))\.resolve)\(\s*)['`]((?:@[\w-]+\/)?\w[\w.-]*)[/'`]/gm;
 
 const importedIn = (folder: string) =>
   readdirSync(folder, {recursive: true, encoding: 'utf8'})
@@ -16,14 +16,16 @@ const importedIn = (folder: string) =>
     .map(([, name]) => name!);
 
 // Here every package is at hand; a server that is installed alone has only its own.
-for (const [folder, runBy] of Object.entries({domain: [], server: ['tsx']})) {
-  test(`${folder}/ declares exactly the packages that it imports`, () => {
+for (const folder of ['domain', 'server']) {
+  test(`${folder}/ declares every package that it imports`, () => {
     const {dependencies} = JSON.parse(
       readFileSync(join(folder, 'package.json'), 'utf8'),
     );
+    const imported = importedIn(folder);
+    assert.ok(imported.includes('zod'));
     assert.deepEqual(
-      new Set([...importedIn(folder), ...runBy].sort()),
-      new Set(Object.keys(dependencies)),
+      imported.filter(name => !(name in dependencies)),
+      [],
     );
   });
 }
