@@ -13,6 +13,7 @@ const RISK_CODES = new Map<string, Risk['code']>([
   ['116', 'groundwater'],
   ['117', 'coastalFlood'],
   ['12', 'groundMovement'],
+  ['126', 'coastalErosion'],
   ['127', 'clay'],
   ['13', 'earthquake'],
   ['14', 'avalanche'],

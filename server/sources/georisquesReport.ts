@@ -28,12 +28,11 @@ const CODES = new Map<string, Risk['code']>([
 ]);
 
 /** The statuses that place a risk at the point. Any other leaves it in the municipality. */
-const LEVELS_AT_POINT = new Map<string, Risk['level']>([
-  ['risque existant - faible', 'low'],
-  ['risque existant - modere', 'medium'],
-  ['risque existant - important', 'high'],
-  ['risque existant', 'unknown'],
-  ['risque concerne', 'unknown'],
+const AT_POINT = /^risque (existant|concerne)( - (?<grade>.+))?/;
+const LEVELS = new Map<string | undefined, Risk['level']>([
+  ['faible', 'low'],
+  ['modere', 'medium'],
+  ['important', 'high'],
 ]);
 
 const groupSchema = z.record(
@@ -50,13 +49,13 @@ const risksOf = (kind: Risk['kind'], group: z.infer<typeof groupSchema>) =>
   Object.entries(group)
     .filter(([, {present}]) => present)
     .map(([key, {libelle, libelleStatutAdresse}]): Risk => {
-      const level = LEVELS_AT_POINT.get(foldText(libelleStatutAdresse ?? ''));
+      const atPoint = AT_POINT.exec(foldText(libelleStatutAdresse ?? ''));
       return {
         kind,
         code: CODES.get(key) ?? 'other',
         label: libelle,
-        level: level ?? 'unknown',
-        scope: level ? 'plot' : 'municipality',
+        level: LEVELS.get(atPoint?.groups?.grade) ?? 'unknown',
+        scope: atPoint ? 'plot' : 'municipality',
       };
     });
 
@@ -73,3 +72,7 @@ export const riskReportSchema = z
       ...risksOf('technological', report.risquesTechnologiques),
     ],
   }));
+
+/** All of France has a seismic grade, so with none the report did not place the point. */
+export const risksAtPoint = ({risks}: RiskReport) =>
+  risks.filter(({scope}) => scope === 'plot');

@@ -23,9 +23,10 @@ export type FindSites<Site> = (
 const INSTALLATION_PAGE =
   'https://www.georisques.gouv.fr/risques/installations/donnees/details';
 
+// The provider documents the filters 1 and 2, but answers them with no site.
 const SEVESO_TIERS = [
-  {tier: 'upper', filter: 1, status: 'Seveso seuil haut'},
-  {tier: 'lower', filter: 2, status: 'Seveso seuil bas'},
+  {tier: 'upper', filter: 'SEUIL_HAUT', status: /seuil.haut/i},
+  {tier: 'lower', filter: 'SEUIL_BAS', status: /seuil.bas/i},
 ] as const;
 
 const SOIL_REGISTERS = [
@@ -36,8 +37,8 @@ const SOIL_REGISTERS = [
 ] as const;
 
 const locatedSchema = z.object({
-  longitude: z.number().nullable(),
-  latitude: z.number().nullable(),
+  longitude: z.number().nullable().default(null),
+  latitude: z.number().nullable().default(null),
 });
 const cavitySchema = locatedSchema.extend({
   nom: optionalText,
@@ -97,7 +98,7 @@ export const siteCalls = (api: GeorisquesApi) => {
         options,
       );
       return rows
-        .filter(row => row.statutSeveso === status)
+        .filter(row => status.test(row.statutSeveso ?? ''))
         .map(row => ({
           site: {
             name: row.raisonSociale,

@@ -10,8 +10,8 @@ type Query = Record<string, string | undefined>;
 const DEFAULT_RADIUS_M = 1000;
 const CLAY_WORDS = ['faible', 'moyenne', 'forte'];
 const SEVESO = {
-  sevesoUpper: {filter: '1', status: 'Seveso seuil haut'},
-  sevesoLower: {filter: '2', status: 'Seveso seuil bas'},
+  sevesoUpper: {filter: 'SEUIL_HAUT', status: 'Seveso seuil haut'},
+  sevesoLower: {filter: 'SEUIL_BAS', status: 'Seveso seuil bas'},
 };
 
 const pointOf = ({latlon = ''}: Query): Point => {

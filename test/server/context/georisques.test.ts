@@ -132,6 +132,20 @@ test('a new risk keeps its label, and a new status leaves it with the municipali
   ]);
 });
 
+test('a risk with a new grade is still at the plot', async t => {
+  const feuForet = {
+    present: true,
+    libelle: 'Feu de foret',
+    libelleStatutAdresse: 'Risque Existant - très fort',
+  };
+  const georisques = await answering(t, () => ({
+    risquesNaturels: {feuForet},
+    risquesTechnologiques: {},
+  }));
+  const [risk] = (await georisques.reportAt(POINT)).risks;
+  assert.deepEqual([risk.scope, risk.level], ['plot', 'unknown']);
+});
+
 test('disasters are read from every page, once each, newest first', async t => {
   const days = ['25/12/1999', '01/07/2022', '25/12/1999', '03/02/2010'];
   const georisques = await answering(t, ({page}) => ({
@@ -172,6 +186,17 @@ test('the most frequent flood that reaches the point counts', async t => {
     rows({scenario: {code: '04Fai'}}, {scenario: {code: '02Moy'}}),
   );
   assert.deepEqual(await georisques.floodAt(POINT), {frequency: 'medium'});
+});
+
+test('Seveso tiers are asked by name, since their numbers find nothing', async t => {
+  const georisques = await answering(t, ({statutSeveso}) =>
+    statutSeveso.startsWith('SEUIL_') ? rows({statutSeveso}) : rows(),
+  );
+  const sites = await georisques.sevesoSites(POINT, 3000);
+  assert.deepEqual(
+    sites.map(({site}) => site.tier),
+    ['upper', 'lower'],
+  );
 });
 
 test('only Seveso sites are kept, even if the provider sends others', async t => {
