@@ -6,6 +6,7 @@ import {
 import type {Plot} from '@lopin/domain/plot';
 import {milliseconds} from 'date-fns/milliseconds';
 import type {Cached} from '../cache/openCache';
+import {risksAtPoint} from '../sources/georisquesReport';
 import type {FindSites} from '../sources/georisquesSites';
 import type {CallOptions} from '../sources/httpClient';
 import {cellAround, sitesWithin} from './nearbySites';
@@ -97,12 +98,12 @@ export const createLines = (
       return {...mapped, value: {floodZone: true, floodFrequency}};
     }
     const {value: report, fetchedAt} = await reportOf(plot, signal);
-    if (report.risks.some(r => r.code === 'flood' && r.scope === 'plot')) {
+    const codes = risksAtPoint(report).map(({code}) => code);
+    if (codes.includes('flood') || codes.includes('coastalFlood')) {
       return {value: {floodZone: true}, fetchedAt};
     }
     await asked;
-    const isPlaceKnown = report.risks.length > 0;
-    return {value: {floodZone: isPlaceKnown ? false : null}, fetchedAt};
+    return {value: {floodZone: codes.length > 0 ? false : null}, fetchedAt};
   };
 
   return {

@@ -1,7 +1,11 @@
 import type {Plot} from '@lopin/domain/plot';
 import {milliseconds} from 'date-fns/milliseconds';
 import type {Cached} from '../cache/openCache';
-import type {Risk, RiskReport} from '../sources/georisquesReport';
+import {
+  risksAtPoint,
+  type Risk,
+  type RiskReport,
+} from '../sources/georisquesReport';
 import {
   asMissing,
   retrievedAt,
@@ -54,13 +58,12 @@ export const risksReader = (
       patience => reportOf(plot, patience),
       signal,
     ).catch(asMissing(log));
-    // All of France has a seismic grade, so an empty report did not place the point.
     if (report && report.value.risks.length > 0) {
       return {
         status: 'ok',
         data: {
           items: itemsOf(plot, report.value.risks),
-          isMunicipalityOnly: false,
+          isMunicipalityOnly: risksAtPoint(report.value).length === 0,
         },
         url: report.value.url,
         ...retrievedAt(report.fetchedAt),

@@ -137,7 +137,7 @@ const en = {
   kinds: {natural: 'Natural', technological: 'Technological'},
   inMunicipality: 'Somewhere in the municipality',
   inMunicipalityNote:
-    'Listed for the municipality, and not established at this plot.',
+    'Listed for the municipality, and not established at this plot. Some may still apply here.',
   noneAtPlot:
     'No risk is recorded at the plot’s centre. That does not prove that there is none.',
   municipalityOnly:
@@ -161,7 +161,7 @@ const fr: typeof en = {
   kinds: {natural: 'Naturels', technological: 'Technologiques'},
   inMunicipality: 'Quelque part dans la commune',
   inMunicipalityNote:
-    'Recensés dans la commune, sans être établis sur cette parcelle.',
+    'Recensés dans la commune, sans être établis sur cette parcelle. Certains peuvent tout de même la concerner.',
   noneAtPlot:
     'Aucun risque n’est recensé au centre de la parcelle. Cela ne prouve pas qu’il n’y en a pas.',
   municipalityOnly:
