@@ -55,7 +55,11 @@ export type HandMadeTown = {
   addresses?: {number: number; point: Point; declares?: string[]}[];
   /** At house `number`, or only on the street. Other fields are the provider's, and replace the defaults. */
   certificates?: ({number?: number; point?: Point} & Record<string, unknown>)[];
-  zones?: {outline: Outline; code: string; type: string}[];
+  /** Other fields are the provider's here too. */
+  zones?: ({outline: Outline; code: string; type: string} & Record<
+    string,
+    unknown
+  >)[];
   isRnu?: boolean;
 };
 
@@ -165,13 +169,14 @@ export const writeDataFolder = (given: HandMadeTown[], dir = tempDir()) => {
     ),
     [planningFile('zone_urba')]: collection(
       towns.flatMap(town =>
-        town.zones.map(({outline, code, type}) =>
+        town.zones.map(({outline, code, type, ...fields}) =>
           feature(outline, {
             gid: ++gid,
             partition: `DU_${town.code}`,
             idurba: `${town.code}_PLU_20210218`,
             libelle: code,
             typezone: type,
+            ...fields,
           }),
         ),
       ),

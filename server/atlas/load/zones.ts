@@ -32,18 +32,32 @@ const extentOf = (plots: Shape[]): Bounds | null =>
       );
 
 const cutZones = async (job: Job, zones: ZoneRow[], extent: Bounds) => {
-  const byName = new Map<string, PlanZone>();
+  // Not by code: the plan next door has its own zone A, with other rules.
+  const byFacts = new Map<string, PlanZone>();
   const pieces: ZonePiece[] = [];
   for (const row of zones) {
     const facts: ZoneFacts = JSON.parse(row.facts);
-    const name = `${facts.documentType} ${facts.zoneCode}`;
-    const zone = byName.get(name) ?? {...facts, number: row.id - job.firstId};
-    byName.set(name, zone);
+    const zone = byFacts.get(row.facts) ?? {
+      ...facts,
+      number: row.id - job.firstId,
+    };
+    byFacts.set(row.facts, zone);
     await job.each(piecesOf(decodeOutline(row.outline), extent), piece =>
       pieces.push({...piece, zone}),
     );
   }
   return pieces;
+};
+
+/** Outlines of one zone may differ in wording or link: the one that covers most speaks for it. */
+const mergeNamesakes = (covered: Map<PlanZone, number>) => {
+  const merged = new Map<string, [PlanZone, number]>();
+  for (const [zone, m2] of [...covered].sort(([, a], [, b]) => b - a)) {
+    const name = `${zone.documentType} ${zone.zoneCode} ${zone.sourceType}`;
+    const [main, soFarM2] = merged.get(name) ?? [zone, 0];
+    merged.set(name, [main, soFarM2 + m2]);
+  }
+  return [...merged.values()];
 };
 
 /** Largest first, without slivers. */
@@ -59,7 +73,7 @@ const sharesOf = (plot: Outline, pieces: ZonePiece[]) => {
   const quickM2 = areaM2(plot);
   const wholeM2 =
     totalM2 > quickM2 * (1 + MIN_ZONE_SHARE) ? footprintM2([plot]) : quickM2;
-  return [...covered]
+  return mergeNamesakes(covered)
     .map(([zone, coveredM2]) => ({
       zone,
       share: Math.min(1, coveredM2 / wholeM2),

@@ -5,7 +5,7 @@ import {plotIdOf} from '../../../server/atlas/ids';
 import {box, refOf, writeDataFolder} from '../../support/dataFolder';
 import {startAtlasStack} from './support';
 
-const [UNDER_RNU, UNPUBLISHED] = ['03902', '03903'];
+const [UNDER_RNU, UNPUBLISHED, NAMESAKES] = ['03902', '03903', '03904'];
 
 const stack = await startAtlasStack({
   dataDir: writeDataFolder([
@@ -29,6 +29,20 @@ const stack = await startAtlasStack({
       code: UNPUBLISHED,
       outline: box(3000, 0, 500),
       plots: [{outline: box(3200, 0, 50)}],
+    },
+    {
+      code: NAMESAKES,
+      outline: box(5000, 0, 500),
+      plots: [0, 100, 200].map(y => ({outline: box(5000, y, 50)})),
+      zones: [
+        {type: 'AUc', idurba: '200000001_PLUI_20190101'},
+        {type: 'AUc', idurba: '200000002_PLUI_20250101'},
+        {type: 'AUs', idurba: '200000002_PLUI_20250101'},
+      ].map((zone, n) => ({
+        ...zone,
+        code: 'AU',
+        outline: box(5000, 100 * n, 50),
+      })),
     },
   ]),
 });
@@ -57,6 +71,20 @@ test('a strip of zone is listed, but is not the main zone of a plot that the pla
       .map(({zoneCode}) => zoneCode),
     ['UA'],
   );
+});
+
+test('a zone does not borrow the plan or the type of another with its code', async () => {
+  const zones = [];
+  for (const n of [1, 2, 3]) {
+    const [zone] = (await stack.section(refOf(n, NAMESAKES), 'planning')).data
+      .items;
+    zones.push(`${zone.sourceType} ${zone.documentDate}`);
+  }
+  assert.deepEqual(zones, [
+    'AUc 2019-01-01',
+    'AUc 2025-01-01',
+    'AUs 2025-01-01',
+  ]);
 });
 
 test('no zone means RNU only when the source says so', async () => {
