@@ -14,6 +14,8 @@ export type UnitType = z.infer<typeof unitTypeSchema>;
 /** One deed, however many rows and plots it spans. */
 export const saleSchema = z.object({
   plotRef: z.string(),
+  /** The reference in the deed, when the plot has changed since. */
+  formerPlotRef: z.string().optional(),
   date: daySchema,
   /** The whole deed's price in euros; null when it is not published. */
   price: z.number().nullable(),

@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import type {Batches} from '../sources/batches';
 import type {SaleRow} from '../sources/saleRow';
 import type {SalesFile} from '../sources/salesFiles';
+import {SourceError} from '../sources/SourceError';
 import {toDeed, type DeedRows} from './deed';
 import {isComparable} from './neighbourhood';
 import {
@@ -34,6 +35,8 @@ type Build = {
 
 const CACHE_KB = 64 * 1024;
 const ROWS_BETWEEN_REPORTS = 100_000;
+/** Past both, so many plots would read as never sold that the file is refused. */
+const MAX_SKIPPED = {rows: 100, share: 0.01};
 
 /** Goes on with an interrupted build of the same release, or else starts afresh. */
 const openBuild = (path: string, versions: string[]) => {
@@ -128,6 +131,12 @@ const loadFile = async (
     if (rows - reported >= ROWS_BETWEEN_REPORTS) {
       report();
     }
+  }
+  if (skipped > Math.max(MAX_SKIPPED.rows, rows * MAX_SKIPPED.share)) {
+    throw new SourceError(
+      'salesFiles',
+      `${skipped} rows of ${file.name} could not be read`,
+    );
   }
   if (run) {
     write(run);

@@ -42,6 +42,7 @@ const unitKey = (row: DeedRow) =>
 /**
  * A unit repeats under each clause and land use. Rows that are alike under the
  * same one are twins, as in a block sold whole, unless they name the same lot.
+ * Outbuildings have no area to tell them apart, and bear their home's lot number.
  */
 const unitsOf = (rows: DeedRow[]): DeedRow[] =>
   groupRows(
@@ -51,7 +52,7 @@ const unitsOf = (rows: DeedRow[]): DeedRow[] =>
     first,
     ...others.filter(
       row =>
-        !row.lot &&
+        (!row.lot || row.unitType === 'outbuilding') &&
         row.clause === first.clause &&
         landKey(row) === landKey(first),
     ),
@@ -127,13 +128,25 @@ export const toDeed = (rows: DeedRows): Deed => {
 const deedKey = ({deedId, date, nature, price}: DeedRow) =>
   `${date} ${price === null ? nature : deedId}`;
 
+/** The publisher moves the sales of a divided plot to one of its parts. */
+const formerRefOf = (plotRef: string, rows: DeedRow[]) => {
+  const refIn = (row: DeedRow) => row.formerPlotRef ?? row.plotRef;
+  return rows.map(refIn).includes(plotRef)
+    ? undefined
+    : rows.filter(row => row.plotRef === plotRef).map(refIn)[0];
+};
+
 /** The deeds among `rows` that name a plot, newest first. */
 export const salesOf = (plotRef: string, rows: DeedRow[]): Sale[] =>
   groupRows(rows, deedKey)
     .filter(deed =>
       deed.some(row => [row.plotRef, row.formerPlotRef].includes(plotRef)),
     )
-    .map(deed => ({plotRef, ...toDeed(deed)}))
+    .map(deed => ({
+      plotRef,
+      formerPlotRef: formerRefOf(plotRef, deed),
+      ...toDeed(deed),
+    }))
     .sort(
       (a, b) => b.date.localeCompare(a.date) || (b.price ?? 0) - (a.price ?? 0),
     );

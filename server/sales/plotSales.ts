@@ -97,7 +97,7 @@ export const createPlotSales = (
         period: period.from <= period.to ? period : null,
         isProvisional: false,
         neighbourhood: neighbourhoodPrices(
-          sales.pricesAround(centroid, since),
+          sales.pricesAround(centroid, period.from),
           period,
         ),
       },

@@ -14,12 +14,15 @@ import {
 type Totals = Omit<Release, 'versions' | 'period'> &
   Release['period'] & {versions: string};
 
+/** While a release is being uploaded a year can be missing: its period then starts after the gap. */
 const readRelease = (db: Database.Database): Release => {
   const {versions, from, to, ...totals} = db
     .prepare(
       `SELECT json_group_array(version ORDER BY first_day) AS versions,
          substr(max(published_at), 1, 10) AS editionDate,
-         min(first_day) AS "from", max(last_day) AS "to",
+         max(first_day) FILTER (
+           WHERE date(first_day, '-1 day') NOT IN (SELECT last_day FROM files)) AS "from",
+         max(last_day) AS "to",
          sum(row_count) AS rows, sum(skipped) AS skipped
        FROM files`,
     )

@@ -70,6 +70,10 @@ const positive = (cell: Cell): number | null => {
   return value > 0 && value < Infinity ? value : null;
 };
 
+/** A figure in another notation, which must not read as "not published". */
+const isGarbled = (cell: Cell) =>
+  Number.isNaN(Number(cell)) && /\p{N}/u.test(String(cell));
+
 const refIn = (cell: Cell): string | null =>
   typeof cell === 'string' && CADASTRAL_REF.test(cell) ? cell : null;
 
@@ -84,7 +88,12 @@ const pointOf = ({latitude, longitude}: Cells): Point | null => {
 export const readSaleRow = (cells: Cells | null): SaleRow | null => {
   const plotRef = cells && refIn(cells.id_parcelle);
   const date = String(cells?.date_mutation);
-  if (!plotRef || !cells.id_mutation || !z.regexes.date.test(date)) {
+  if (
+    !plotRef ||
+    !cells.id_mutation ||
+    !z.regexes.date.test(date) ||
+    isGarbled(cells.valeur_fonciere)
+  ) {
     return null;
   }
   return {

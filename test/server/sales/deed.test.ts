@@ -61,6 +61,21 @@ const RULES: [string, SaleCells[], Partial<Sale>][] = [
     {pricePerM2: 4000},
   ],
   [
+    'two cellars under a flat’s lot number are two outbuildings',
+    [FLAT, CELLAR, CELLAR].map(unit => ({...unit, lot1_numero: 7})),
+    {
+      units: [
+        {type: 'flat', count: 1},
+        {type: 'outbuilding', count: 2},
+      ],
+    },
+  ],
+  [
+    'a sale inherited from an earlier plot names it',
+    [{ancien_id_parcelle: refOf(2)}],
+    {formerPlotRef: refOf(2)},
+  ],
+  [
     'two lots alike are two flats',
     [7, 8].map(lot1_numero => ({...FLAT, lot1_numero})),
     {pricePerM2: null},

@@ -33,13 +33,18 @@ const setUp = async (t: TestContext, files: Record<string, SaleCells[]>) => {
     writeSalesFile(dataDir, period, rows);
   }
   const {urls, faults, close} = await startSources(dataDir);
+  const warnings: unknown[] = [];
   const open = () => {
     const opened = openSales({
       stateDir,
       sourceUrls: urls,
       sources: createCoreSources(urls),
       clock: {now: () => new Date('2027-01-07T12:00:00Z')},
-      log: {info: quiet, warn: quiet, error: quiet},
+      log: {
+        info: quiet,
+        warn: (line: unknown) => warnings.push(line),
+        error: quiet,
+      },
     });
     t.after(opened.close);
     return opened;
@@ -51,6 +56,7 @@ const setUp = async (t: TestContext, files: Record<string, SaleCells[]>) => {
     stateDir,
     urls,
     faults,
+    warnings,
     open,
     sales,
     dataOf: async (...where: Parameters<typeof plot>) =>
@@ -77,6 +83,8 @@ describe('a plot’s sales', () => {
         soldOn('2022-08-01'),
         soldOn('soon'),
       ],
+      2023: [soldOn('2023-02-01', {id_parcelle: refOf(9)})],
+      2024: [soldOn('2024-02-01', {id_parcelle: refOf(9)})],
       2025: [
         {id_mutation: 'wide', id_parcelle: refOf(2)},
         {
@@ -102,7 +110,7 @@ describe('a plot’s sales', () => {
       () => {
         assert.deepEqual(
           {isNew, rows, skipped},
-          {isNew: true, rows: 17, skipped: 1},
+          {isNew: true, rows: 19, skipped: 1},
         );
       },
     );
@@ -174,6 +182,17 @@ describe('a plot’s sales', () => {
     });
   });
 
+  it('claim no cover for a year whose file is missing', async t => {
+    const {sales, dataOf} = await setUp(t, {
+      2023: [soldOn('2023-05-01')],
+      2025: [soldOn('2025-05-01')],
+    });
+    await sales.refresh();
+    const {items, period} = await dataOf();
+    assert.equal(items.length, 2);
+    assert.deepEqual(period, {from: '2025-01-01', to: '2025-12-31'});
+  });
+
   it('are not covered in Alsace, Moselle and Mayotte, and no source is asked', async t => {
     const {sales, faults} = await setUp(t, {});
     for (const code of ['57463', '67482', '68224', '97611']) {
@@ -228,6 +247,28 @@ describe('loading the national sales', () => {
     assert.deepEqual([callsTo('full-2024'), callsTo('full-2025')], [1, 2]);
   });
 
+  describe(
+    'recovers by itself from a source that was',
+    {concurrency: true},
+    () => {
+      for (const kind of ['down', 'rateLimited', 'html'] as const) {
+        it(kind, async t => {
+          const {sales, faults, warnings, dataOf} = await setUp(t, TWO_YEARS);
+          faults.add({source: 'salesFiles', kind});
+          sales.keepFresh();
+          await eventually(() => assert.notEqual(warnings.length, 0));
+          assert.equal((await dataOf()).isProvisional, true);
+
+          faults.clear();
+          await eventually(async () => {
+            const {isProvisional, items} = await dataOf();
+            assert.deepEqual([isProvisional, items.length], [false, 2]);
+          });
+        });
+      }
+    },
+  );
+
   it('keeps the old release until the new one is whole, whoever builds it', async t => {
     const {sales, open, faults, dataDir, dataOf, callsTo} = await setUp(
       t,
@@ -256,6 +297,13 @@ describe('loading the national sales', () => {
     rmSync(join(dataDir, 'sales'), {recursive: true});
     assert.equal((await sales.refresh()).isNew, false);
     assert.equal((await dataOf()).items.length, 3);
+  });
+
+  it('refuses a file in which many prices are unreadable', async t => {
+    const {sales} = await setUp(t, {
+      2025: [{}, ...Array(101).fill({valeur_fonciere: '200000,50'})],
+    });
+    await assert.rejects(sales.refresh(), /101 rows of full-2025/);
   });
 
   it('shows nothing half-loaded after a kill, and then resumes', async t => {
