@@ -10,12 +10,14 @@ const createFormat = (tag: string, locale: typeof fr, firstDay: string) => {
   const whole = new Intl.NumberFormat(tag, {maximumFractionDigits: 0});
   const decimal = new Intl.NumberFormat(tag, {maximumFractionDigits: 1});
   const percent = new Intl.NumberFormat(tag, {style: 'percent'});
-  const euros = new Intl.NumberFormat(tag, {
-    style: 'currency',
-    currency: 'EUR',
-    minimumFractionDigits: 0,
-    maximumFractionDigits: 0,
-  });
+  const eurosTo = (digits: number) =>
+    new Intl.NumberFormat(tag, {
+      style: 'currency',
+      currency: 'EUR',
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  const [euros, cents] = [eurosTo(0), eurosTo(2)];
   const dateAs = (pattern: string) => (iso: string) =>
     format(parseISO(iso), pattern, {locale}).replace(/^1 /, `${firstDay} `);
   // Hermes's unit style is unreliable on Android, so units are appended.
@@ -28,7 +30,9 @@ const createFormat = (tag: string, locale: typeof fr, firstDay: string) => {
     /** From a share between 0 and 1. */
     percent: (share: number) => percent.format(share),
     euros: (amount: number) => euros.format(amount),
-    eurosPerM2: (amount: number) => `${euros.format(amount)}/m²`,
+    /** Farmland goes for cents. */
+    eurosPerM2: (amount: number) =>
+      `${(amount < 10 ? cents : euros).format(amount)}/m²`,
     area: (m2: number) => quantity(m2, 'm²'),
     distance: (metres: number) =>
       metres < 999.5

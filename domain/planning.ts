@@ -33,6 +33,10 @@ export const planningZoneSchema = z.object({
 });
 export type PlanningZone = z.infer<typeof planningZoneSchema>;
 
+/** Otherwise its zones are strips, often of a neighbour's plan spilling over the border. */
+export const isMostlyZoned = (zones: PlanningZone[]) =>
+  zones.reduce((sum, {share}) => sum + share, 0) >= 0.5;
+
 export const planningDataSchema = z.object({
   /** Largest share first. */
   items: z.array(planningZoneSchema),

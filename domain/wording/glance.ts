@@ -1,5 +1,6 @@
 import {RATINGS, type Rating} from '../energy';
 import type {Language} from '../language';
+import {isMostlyZoned} from '../planning';
 import type {Section, SectionData, Sections} from '../sheet';
 import {wordNoise} from './noise';
 import {joined, present, type Concern} from './parts';
@@ -53,26 +54,34 @@ const SUMMARIES: {
       items.some(({energyClass}) => energyClass === rating),
     );
     const ratings = present<Rating>(best, worse.pop());
-    return (
-      items[0] && {
-        value: ratings.join(' – '),
-        ratings,
-        detail:
-          items.length > 1
-            ? ENERGY_TEXT[language].certificates(items.length)
-            : yearOf(items[0].issuedAt),
-      }
-    );
+    if (!items[0]) {
+      return undefined;
+    }
+    const basis =
+      items.length > 1
+        ? ENERGY_TEXT[language].certificates(items.length)
+        : yearOf(items[0].issuedAt);
+    const isUnsure = items.every(({linkMethod}) => linkMethod === 'nearest');
+    return {
+      value: ratings.join(' – '),
+      ratings,
+      detail: isUnsure ? GLANCE_TEXT[language].unsureMatch : basis,
+    };
   },
 
-  planning: ({items}, language) => ({
-    value: firstFew(items.map(({zoneCode}) => zoneCode)),
-    detail: firstFew(
-      present(
-        ...new Set(wordZones({items}, language).map(zone => zone.kindName)),
-      ),
-    ),
-  }),
+  planning: ({items}, language) =>
+    isMostlyZoned(items)
+      ? {
+          value: firstFew(items.map(({zoneCode}) => zoneCode)),
+          detail: firstFew(
+            present(
+              ...new Set(
+                wordZones({items}, language).map(zone => zone.kindName),
+              ),
+            ),
+          ),
+        }
+      : {value: GLANCE_TEXT[language].states.notPublished, isUnknown: true},
 
   risks: (data, language) => {
     const text = GLANCE_TEXT[language];

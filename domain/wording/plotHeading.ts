@@ -20,6 +20,9 @@ export const plotHeading = (plot: NamedPlot, language: Language) => {
   const name = plotName(plot.cadastralRef, language);
   const street = plot.street ?? plot.addresses?.[0]?.street;
   return street
-    ? {title: street, subtitle: `${plot.communeName} · ${name}`}
+    ? {
+        title: street,
+        subtitle: `${plot.communeName} · ${name.replace(/ /g, '\u00a0')}`,
+      }
     : {title: name, subtitle: plot.communeName};
 };

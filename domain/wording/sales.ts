@@ -1,8 +1,12 @@
+import {shortRef} from '../cadastralRef';
 import {FORMATS} from '../format';
 import type {Language} from '../language';
 import type {NeighbourhoodPrices, Sale, SalesData} from '../sale';
 import {joined, present} from './parts';
 import {SALES_TEXT} from './text/sales';
+
+/** The source gives a home's whole area even when a share of it, or a landing, was sold. */
+const SUSPECT_SHARE_OF_MEDIAN = 0.25;
 
 const describe = (units: Sale['units'], language: Language) => {
   const text = SALES_TEXT[language];
@@ -20,7 +24,10 @@ export const wordSale = (sale: Sale, language: Language) => {
   const mainUnits = sale.units.filter(({type}) => type !== 'outbuilding');
   return {
     title,
-    briefTitle: describe(mainUnits, language) || title,
+    briefTitle:
+      sale.plotCount > 1
+        ? text.plots(sale.plotCount)
+        : describe(mainUnits, language) || title,
     value: sale.price ? format.euros(sale.price) : text.noPrice,
     lines: present(
       joined(
@@ -37,6 +44,7 @@ export const wordSale = (sale: Sale, language: Language) => {
         !!sale.landPricePerM2 && format.eurosPerM2(sale.landPricePerM2),
       ),
       sale.plotCount > 1 && text.severalPlots(sale.plotCount),
+      sale.formerPlotRef && text.formerPlot(shortRef(sale.formerPlotRef)),
     ),
   };
 };
@@ -62,6 +70,15 @@ const wordPrices = (prices: NeighbourhoodPrices, language: Language) => {
   };
 };
 
+const hasSuspectPrice = ({items, neighbourhood}: SalesData) =>
+  neighbourhood.some(({propertyType, median}) =>
+    items.some(
+      sale =>
+        sale.propertyType === propertyType &&
+        (sale.pricePerM2 ?? median) < median * SUSPECT_SHARE_OF_MEDIAN,
+    ),
+  );
+
 /** All but the sales themselves, which are worded one by one as they are shown. */
 export const wordSales = (data: SalesData, language: Language) => {
   const text = SALES_TEXT[language];
@@ -69,7 +86,9 @@ export const wordSales = (data: SalesData, language: Language) => {
   return {
     notes: present(
       data.period && text.period(date(data.period.from), date(data.period.to)),
-      data.isProvisional && data.items.length > 0 && text.provisional,
+      data.isProvisional &&
+        (data.items.length > 0 ? text.provisional : text.provisionalNone),
+      hasSuspectPrice(data) && text.suspectPrice,
     ),
     nearby: data.neighbourhood.length > 0 && {
       heading: text.nearby.heading,

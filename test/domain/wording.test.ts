@@ -9,7 +9,7 @@ import {wordZones} from '@lopin/domain/wording/planning';
 import {wordPlanningDetail} from '@lopin/domain/wording/planningDetail';
 import {plotHeading} from '@lopin/domain/wording/plotHeading';
 import {wordRisks} from '@lopin/domain/wording/risks';
-import {wordSale} from '@lopin/domain/wording/sales';
+import {wordSale, wordSales} from '@lopin/domain/wording/sales';
 import {wordAbsence, wordSource} from '@lopin/domain/wording/section';
 import {
   aCertificate,
@@ -35,7 +35,7 @@ describe('identity', () => {
   it('titles a plot by its address, or else by its reference', () => {
     assert.deepEqual(plotHeading({...aPlot(), street: '8 Rue Haute'}, 'en'), {
       title: '8 Rue Haute',
-      subtitle: 'Valcérou · Plot AB 12',
+      subtitle: 'Valcérou · Plot\u00a0AB\u00a012',
     });
     assert.equal(plotHeading(aPlot(), 'fr').title, 'Parcelle AB 12');
   });
@@ -85,6 +85,50 @@ describe('sales', () => {
     const words = said(wordSale(block, 'fr'));
     assert.match(words, /40 appartements, 2 locaux d’activité/);
     assert.match(words, /porte sur 2 parcelles/);
+  });
+
+  it('prices farmland in cents, never at 0', () => {
+    const priced = (landPricePerM2: number) =>
+      said(wordSale(aSale({landPricePerM2}), 'fr').lines[1]);
+    assert.equal(priced(0.45), '"0,45 €/m²"');
+    assert.equal(priced(182.4), '"182 €/m²"');
+  });
+
+  it('says when the plot was sold under another reference', () => {
+    const sale = aSale({formerPlotRef: '81901000AB0003'});
+    assert.match(said(wordSale(sale, 'en')), /Sold as plot AB 3,/);
+  });
+
+  it('warns of a price far below those of its kind nearby', () => {
+    const period = {from: '2022-01-07', to: '2026-06-30'};
+    const notesOn = (changes: object) =>
+      wordSales(
+        {
+          items: [aSale(changes)],
+          period: null,
+          isProvisional: false,
+          neighbourhood: [
+            {propertyType: 'flat', median: 10_000, period} as any,
+          ],
+        },
+        'en',
+      ).notes;
+    assert.match(
+      said(notesOn({propertyType: 'flat', pricePerM2: 40})),
+      /far below/,
+    );
+    assert.deepEqual(notesOn({propertyType: 'flat', pricePerM2: 6000}), []);
+    assert.deepEqual(notesOn({propertyType: 'business', pricePerM2: 900}), []);
+  });
+
+  it('does not pass off a provisional list as complete when it is empty', () => {
+    const data = {
+      items: [],
+      period: null,
+      isProvisional: true,
+      neighbourhood: [],
+    };
+    assert.match(said(wordSales(data, 'en')), /may be missing/);
   });
 
   it('gives the reason where none are published', () => {
@@ -188,6 +232,19 @@ describe('planning', () => {
     );
   });
 
+  it('does not stretch a strip of zone over a plot that the plan leaves out', () => {
+    const strip = {zoneCode: 'UA', zoneType: 'U', share: 0.05};
+    assert.deepEqual(
+      zones(strip).map(({title, tag}) => `${title}: ${tag.label}`),
+      ['Zone UA · Urban: 5% of the plot', 'No published zone: 95% of the plot'],
+    );
+    const planning = aSection('ok', {items: [strip]});
+    assert.equal(
+      wordGlance(aSheet({planning}).sections, 'en')[2].value,
+      'Not published',
+    );
+  });
+
   it('reads a carte communale by its sector type, never by its code', () => {
     assert.equal(
       zone({documentType: 'carte', sourceType: '03'}).title,
@@ -242,6 +299,20 @@ describe('the glance', () => {
         Array(5).fill(expected),
       );
     }
+  });
+
+  it('keeps the doubts on a price and on a rating', () => {
+    const [sale, energy] = wordGlance(
+      aSheet({
+        sales: aSection('ok', {items: [aSale({plotCount: 12})]}),
+        energy: aSection('ok', {
+          items: [aCertificate({linkMethod: 'nearest'})],
+        }),
+      }).sections,
+      'en',
+    );
+    assert.equal(said(sale.detail), '"2025 · 12 plots"');
+    assert.equal(energy.detail, 'Unsure match');
   });
 
   it('names the gravest risks at the plot, and counts the municipality’s', () => {

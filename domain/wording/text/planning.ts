@@ -1,5 +1,6 @@
 const en = {
   zone: (code: string) => `Zone ${code}`,
+  unzoned: 'No published zone',
   kinds: {
     U: {
       name: 'Urban',
@@ -56,6 +57,7 @@ const en = {
 
 const fr: typeof en = {
   zone: code => `Zone ${code}`,
+  unzoned: 'Aucune zone publiée',
   kinds: {
     U: {
       name: 'Urbaine',

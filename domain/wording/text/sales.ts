@@ -28,10 +28,16 @@ const en = {
   rooms: countedEn('room'),
   land: (area: string) => `${area} of land`,
   severalPlots: (count: number) => `This sale covers ${count} plots.`,
+  plots: countedEn('plot'),
+  formerPlot: (ref: string) =>
+    `Sold as plot ${ref}, since divided, merged or renumbered.`,
   period: (from: string, to: string) =>
     `The source covers sales from ${from} to ${to}.`,
   provisional:
     'Provisional list: a sale may include more than is shown, so no price per m² is given.',
+  provisionalNone: 'Provisional answer: recent sales may be missing.',
+  suspectPrice:
+    'A price far below those nearby is often for a share or a small part of the home, or a life annuity.',
   nearby: {
     heading: 'Prices nearby',
     titles: {house: 'Houses, median', flat: 'Flats, median'},
@@ -71,9 +77,15 @@ const fr: typeof en = {
   rooms: countedFr('pièce'),
   land: area => `${area} de terrain`,
   severalPlots: count => `Cette vente porte sur ${count} parcelles.`,
+  plots: countedFr('parcelle'),
+  formerPlot: ref =>
+    `Vente de la parcelle ${ref}, depuis divisée, réunie ou renumérotée.`,
   period: (from, to) => `La source couvre les ventes du ${from} au ${to}.`,
   provisional:
     'Liste provisoire : une vente peut comprendre d’autres biens, d’où l’absence de prix au m².',
+  provisionalNone: 'Réponse provisoire : des ventes récentes peuvent manquer.',
+  suspectPrice:
+    'Un prix très inférieur à ceux des alentours correspond souvent à une quote-part, à une petite partie du logement ou à un viager.',
   nearby: {
     heading: 'Prix aux alentours',
     titles: {house: 'Maisons, prix médian', flat: 'Appartements, prix médian'},

@@ -1,5 +1,5 @@
 import {splitRef} from '@lopin/domain/cadastralRef';
-import type {PlanningZone} from '@lopin/domain/planning';
+import {isMostlyZoned, type PlanningZone} from '@lopin/domain/planning';
 import type {Db} from '../database';
 import {idRangeOf, plotIdOf} from '../ids';
 
@@ -31,9 +31,7 @@ export const zoneQueries = (db: Db) => {
           share,
         }));
       const isRnu = rnu.get(communeCode) !== undefined;
-      // Under the RNU, a strip of zone is a neighbour's plan spilling over the border.
-      const zoned = items.reduce((sum, {share}) => sum + share, 0);
-      return {items: isRnu && zoned < 0.5 ? [] : items, isRnu};
+      return {items: isRnu && !isMostlyZoned(items) ? [] : items, isRnu};
     },
   };
 };
