@@ -35,14 +35,14 @@ const reachM = ({centroid, geometry, addresses}: Plot) =>
 export const createEnergyLookup = (
   clock: Clock,
   reader: AtlasReader,
-  {ensure}: Loading,
+  {whenReady}: Loading,
   loader: Loader,
 ) => {
   const fromAtlas = async ({
     cadastralRef,
     communeCode,
   }: Plot): Promise<Energy> => {
-    await ensure(communeCode, ['certificates'], 'tap');
+    await whenReady(communeCode, 'certificates');
     const {editionDate, loadedAt} = reader.storedPart(
       communeCode,
       'certificates',
@@ -57,7 +57,7 @@ export const createEnergyLookup = (
   const interim = new LRUCache<string, Energy, Plot>({
     ...INTERIM_ANSWERS,
     fetchMethod: async (plotRef, _stale, {context: plot}) => {
-      await ensure(plot.communeCode, ['addresses'], 'tap');
+      await whenReady(plot.communeCode, 'addresses');
       const radiusM =
         reachM(reader.plot(plotRef) ?? plot) + MAX_NEAREST_M + ADDRESS_DRIFT_M;
       const answer = await loader.run(

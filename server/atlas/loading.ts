@@ -193,6 +193,11 @@ export const createLoading = (
       }
     },
 
+    /** The same for a sheet's section, which has a longer patience of its own. */
+    whenReady: async (code: string, part: Loadable): Promise<void> => {
+      await need(code, part, 'tap');
+    },
+
     /** Asks the source now, however long it takes. `isForced` reloads an unchanged edition too. */
     refresh: (code: string, part: Loadable, isForced = false) =>
       load(code, part, 'tap', isForced),

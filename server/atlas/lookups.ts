@@ -17,7 +17,7 @@ type HouseNumber = {communeCode: string; addressId: string; point?: Point};
  */
 export const createLookups = (
   reader: AtlasReader,
-  {ensure, request}: Loading,
+  {ensure, request, whenReady}: Loading,
 ) => {
   const ensureMunicipalities = async () => {
     await ensure(FRANCE, ['boundaries'], 'tap');
@@ -102,7 +102,7 @@ export const createLookups = (
     },
 
     planningOf: async ({cadastralRef, communeCode}: Plot) => {
-      await ensure(communeCode, ['zoning'], 'tap');
+      await whenReady(communeCode, 'zoning');
       const {editionDate, loadedAt} = reader.storedPart(communeCode, 'zoning')!;
       return {...reader.zonesOf(cadastralRef), editionDate, loadedAt};
     },

@@ -34,10 +34,7 @@ export const identityOf = (plot: Plot): Reading<'identity'> => ({
 
 export const atlasReaders = (atlas: Atlas) => {
   const identity: Reader<'identity'> = async (plot, signal) => {
-    await untilAborted(
-      atlas.ensure(plot.communeCode, ['addresses'], 'tap'),
-      signal,
-    );
+    await untilAborted(atlas.whenReady(plot.communeCode, 'addresses'), signal);
     return identityOf(
       plot.addresses ? plot : (atlas.plot(plot.cadastralRef) ?? plot),
     );

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Sheet} from '@lopin/domain/sheet';
+import {createLoading} from '../../../server/atlas/loading';
+import {createLookups} from '../../../server/atlas/lookups';
 import {openCache} from '../../../server/cache/openCache';
 import {systemClock} from '../../../server/runtime';
 import {createSheets} from '../../../server/sheet/createSheets';
@@ -51,4 +53,25 @@ test('sources that never answer are given up on, and what did answer is kept', a
   assert.equal(geohazard.data?.failed.length, 8);
   assert.ok(Object.values(rest).every(({status}) => status === 'unavailable'));
   assert.equal(log.error.mock.callCount(), 0);
+});
+
+test('a load that outlasts a tap’s wait is not a failure to a section', async t => {
+  t.mock.timers.enable({apis: ['setTimeout']});
+  const loaded = new Set(['plots']);
+  const reader: any = {
+    storedPart: (_: string, part: string) => loaded.has(part) && {},
+    zonesOf: () => ({isRnu: true}),
+  };
+  const loading = createLoading(
+    {clock: systemClock, log: {info: () => {}}} as any,
+    reader,
+    {
+      run: async () => {
+        t.mock.timers.tick(15_000);
+        loaded.add('zoning');
+      },
+    } as any,
+  );
+  const {planningOf} = createLookups(reader, loading);
+  assert.equal((await planningOf({communeCode: TOWN} as any)).isRnu, true);
 });
