@@ -47,8 +47,8 @@ const readAddress = (row: Row | null): SourceAddress | null => {
     return null;
   }
   const {data: point} = pointSchema.safeParse({
-    lat: parseFloat(row.lat),
-    lon: parseFloat(row.lon),
+    lat: Number(row.lat || NaN),
+    lon: Number(row.lon || NaN),
   });
   const street = streetOf(row);
   const town = row.nom_commune.replace(/ \d+er? Arrondissement$/, '');

@@ -140,10 +140,11 @@ describe('core adapters', () => {
       '\uFEFFid;numero;rep;nom_voie;code_postal;nom_commune;lon;lat;cad_parcelles',
       '03903_B012_00001;1;;"Rue cassée;03990;Bourg;2.5;46.5;',
       '03903_B012_00002;2;;Rue sans point;03990;Bourg;;;',
+      '03903_B012_00004;4;;Rue des virgules;03990;Bourg;2,5;46,5;',
       '',
       `03903_B012_00003_A;3;a;"Rue ""Haute""; basse";03990;Bourg;2.5;46.5;${refOf(1)}|${refOf(2)}`,
     ]);
-    assert.equal(skipped, 2);
+    assert.equal(skipped, 3);
     assert.deepEqual(
       items.map(({id, street, declaredPlotRefs}) => [
         id,
