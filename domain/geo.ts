@@ -45,6 +45,19 @@ export const boundsOfPositions = (positions: Iterable<Position>): Bounds => {
 export const boundsOf = (outline: Outline): Bounds =>
   boundsOfPositions(polygonsOf(outline).flatMap(([outer]) => outer ?? []));
 
+export const outlineOf = ({west, south, east, north}: Bounds): Outline => ({
+  type: 'Polygon',
+  coordinates: [
+    [
+      [west, south],
+      [east, south],
+      [east, north],
+      [west, north],
+      [west, south],
+    ],
+  ],
+});
+
 export const centreOf = ({west, south, east, north}: Bounds): Point => ({
   lat: (south + north) / 2,
   lon: (west + east) / 2,

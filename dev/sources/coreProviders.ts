@@ -1,9 +1,6 @@
+import {boundariesProvider} from './core/boundariesProvider';
 import {certificatesProvider} from './core/certificatesProvider';
-import {
-  addressesProvider,
-  boundariesProvider,
-  cadastreProvider,
-} from './core/fileProviders';
+import {addressesProvider, cadastreProvider} from './core/fileProviders';
 import {geocoderProvider} from './core/geocoderProvider';
 import {salesApiProvider, salesFilesProvider} from './core/salesProviders';
 import type {Providers} from './startSources';

@@ -5,20 +5,6 @@ import {gunzipped} from '../../../server/sources/readLines';
 import type {Provider} from '../startSources';
 import {sendStoredFile} from './dataFiles';
 
-export const boundariesProvider =
-  (dataDir: string): Provider =>
-  routes => {
-    routes.get<{Params: {year: string}}>(
-      '/:year/geojson/communes-50m.geojson.gz',
-      ({params}, reply) => {
-        // So that a client has to step back, whatever its clock says.
-        const isLate = Number(params.year) % 2 === 1;
-        const file = join(dataDir, 'boundaries', 'communes.geojson.gz');
-        return sendStoredFile(reply, isLate ? null : file);
-      },
-    );
-  };
-
 /** That of `cadastre/edition.txt`, or else the first day of last quarter's last month. */
 const editionOf = (dataDir: string): string => {
   const file = join(dataDir, 'cadastre', 'edition.txt');

@@ -1,7 +1,7 @@
 import {
   boundsAround,
+  outlineOf,
   toPosition,
-  type Outline,
   type Point,
 } from '@lopin/domain/geo';
 import {toWorld} from '@lopin/domain/mercator';
@@ -15,21 +15,8 @@ const SITES_RADIUS_M = 3000;
 const PLOT_RADIUS_M = 15;
 const DISTRICT_RADIUS_M = 300;
 
-const squareAround = (point: Point, radiusM: number): Outline => {
-  const {west, south, east, north} = boundsAround(point, radiusM);
-  return {
-    type: 'Polygon',
-    coordinates: [
-      [
-        [west, south],
-        [east, south],
-        [east, north],
-        [west, north],
-        [west, south],
-      ],
-    ],
-  };
-};
+const squareAround = (point: Point, radiusM: number) =>
+  outlineOf(boundsAround(point, radiusM));
 
 const known = (value: string | number | null | undefined) => ({
   holds: !!value && value !== 'none',

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import {rmSync} from 'node:fs';
+import {join} from 'node:path';
 import {after, test} from 'node:test';
 import type {Outline, Ring} from '@lopin/domain/geo';
 import {containsPoint} from '../../../server/geometry/outline';
@@ -228,4 +230,12 @@ test('plots are found by number under any prefix, and by distance', async () => 
 test('no source is asked about a municipality that does not exist', async () => {
   assert.equal(await stack.atlas.findPlot(refOf(1, '03999')), null);
   assert.equal(stack.callsFor(/03999/), 0);
+});
+
+test('a data folder with no boundaries still serves its plots', async t => {
+  const dataDir = writeDataFolder([{plots: [{outline: box(0, 0, 20)}]}]);
+  rmSync(join(dataDir, 'boundaries'), {recursive: true});
+  const bare = await startAtlasStack({dataDir});
+  t.after(bare.close);
+  assert.equal((await bare.tap(at(5, 5))).body.cadastralRef, refOf(1));
 });
