@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import {setMaxListeners} from 'node:events';
 import {after, test} from 'node:test';
+import {box, TOWN} from '../../support/dataFolder';
 import {eventually, startTestStack} from '../../support/stack';
+import {serve} from '../atlas/support';
 
 const stack = await startTestStack({preload: []});
 after(stack.close);
@@ -92,4 +94,36 @@ test('under load, no provider is called faster than it allows', async () => {
     });
   }
   assert.equal(callsSince(start, /radon/).length, 1);
+});
+
+test('requests and the loader together leave a command its part of ADEME’s 600 calls a minute', async t => {
+  const perMinute = 420;
+  const server = await serve(t, [{plots: [{outline: box(0, 0, 20)}]}]);
+  const calls = () =>
+    server.faults.calls.filter(({source}) => source === 'certificates');
+  const start = performance.now();
+  const leaving = crowd();
+  const {signal} = leaving;
+  const keepAsking = async (ask: () => Promise<unknown>) => {
+    while (!signal.aborted) {
+      await ask();
+    }
+  };
+  void Promise.allSettled([
+    keepAsking(() => server.atlas.refresh(TOWN, 'certificates')),
+    keepAsking(() =>
+      server.services.sources.certificates.byNumber('none', {signal}),
+    ),
+  ]);
+  t.after(() => leaving.abort());
+
+  await eventually(() => assert.ok(calls().length >= perMinute));
+  // Time for a call too many to arrive.
+  for (let turn = 0; turn < 10; turn++) {
+    await server.atlas.refresh(TOWN, 'addresses');
+  }
+  calls().forEach(({at}, rank) => {
+    const firstAllowed = start + Math.floor(rank / perMinute) * 60_000;
+    assert.ok(at >= firstAllowed, `call ${rank}`);
+  });
 });
