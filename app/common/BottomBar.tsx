@@ -2,7 +2,7 @@ import {CommonActions} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../navigation/routes';
-import {colors} from '../styles/tokens';
+import {colors, TIGHT_TEXT_SCALE} from '../styles/tokens';
 import Icon from '../ui/Icon';
 import Tap from '../ui/Tap';
 import Text from '../ui/Text';
@@ -56,7 +56,7 @@ const BottomBar = ({active}: Props) => {
               variant={isActive ? 'badge' : 'caption'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}>
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
               {t(`tabs.${name}`)}
             </Text>
           </Tap>

@@ -12,6 +12,16 @@ const ICONS = {
   plot: 'vector-polygon',
 } as const;
 
+const STREET_THEN_TOWN = /^(.+) (\d{5} .+)$/;
+
+/** An address reads as on an envelope. */
+const linesOf = ({kind, label, detail}: Place) => {
+  const [, street, town] = STREET_THEN_TOWN.exec(label) ?? [];
+  return kind === 'address' && street
+    ? {label: street, detail: town}
+    : {label, detail};
+};
+
 type Props = {suggestions: Suggestions; onPick: (place: Place) => void};
 
 const PlaceSuggestions = ({suggestions: {places, message}, onPick}: Props) =>
@@ -31,8 +41,7 @@ const PlaceSuggestions = ({suggestions: {places, message}, onPick}: Props) =>
           <ListRow
             key={index}
             icon={ICONS[place.kind]}
-            label={place.label}
-            detail={place.detail}
+            {...linesOf(place)}
             trailing={null}
             isLast={index === places.length - 1}
             onPress={() => onPick(place)}

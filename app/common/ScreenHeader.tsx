@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../navigation/routes';
-import {colors, space} from '../styles/tokens';
+import {colors, space, TIGHT_TEXT_SCALE} from '../styles/tokens';
 import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
 
@@ -26,6 +26,7 @@ const ScreenHeader = ({title, leave, actions}: Props) => {
         variant={leave ? 'heading' : 'title'}
         role="heading"
         numberOfLines={2}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         style={[styles.title, !leave && styles.inset]}>
         {title}
       </Text>
@@ -43,7 +44,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.hairline,
   },
-  title: {flex: 1, marginHorizontal: space.xs},
+  title: {flex: 1, margin: space.xs},
   inset: {marginLeft: space.md},
 });
 

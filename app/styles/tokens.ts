@@ -36,6 +36,9 @@ export const radius = {
 
 export const TOUCH_TARGET = 44;
 
+/** How far the phone's text size may enlarge a word that has no room to wrap. */
+export const TIGHT_TEXT_SCALE = 1.15;
+
 export const shadows = {
   card: '0 1px 4px rgba(27, 26, 25, 0.08)',
   floating: '0 2px 10px rgba(27, 26, 25, 0.18)',

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   body: {flex: 1},
   action: {
     minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
+    paddingVertical: space.md,
     marginTop: -space.xs,
     marginBottom: -space.md,
   },

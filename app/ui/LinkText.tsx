@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    paddingVertical: space.sm,
   },
   label: {flexShrink: 1},
 });

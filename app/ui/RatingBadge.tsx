@@ -5,25 +5,21 @@ import {StyleSheet, View} from 'react-native';
 import {fonts, radius, space} from '../styles/tokens';
 import Text from './Text';
 
-const SCALES = {
-  energy: {swatches: ENERGY_COLORS, label: 'energyClass', prefix: 'DPE'},
-  ghg: {swatches: GHG_COLORS, label: 'ghgClass', prefix: 'CO₂'},
-} as const;
+export const SWATCHES = {energy: ENERGY_COLORS, ghg: GHG_COLORS};
 
-type Props = {scale: keyof typeof SCALES; rating: Rating};
+type Props = {scale: keyof typeof SWATCHES; rating: Rating};
 
 const RatingBadge = ({scale, rating}: Props) => {
   const {t} = useTranslation();
-  const {swatches, label, prefix} = SCALES[scale];
-  const {fill, text} = swatches[rating];
+  const {fill, text} = SWATCHES[scale][rating];
   return (
     <View
       accessible
       role="img"
-      aria-label={t(label, {rating})}
+      aria-label={t(`${scale}Class`, {rating})}
       style={[styles.badge, {backgroundColor: fill}]}>
       <Text variant="caption" style={{color: text}}>
-        {prefix}
+        {t(`scaleMarks.${scale}`)}
       </Text>
       <Text variant="label" style={[styles.letter, {color: text}]}>
         {rating}

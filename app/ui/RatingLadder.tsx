@@ -1,12 +1,10 @@
 import {RATINGS, type Rating} from '@lopin/domain/energy';
-import {ENERGY_COLORS, GHG_COLORS} from '@lopin/domain/palette';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, TOUCH_TARGET} from '../styles/tokens';
+import {SWATCHES} from './RatingBadge';
 import Tap from './Tap';
 import Text from './Text';
-
-const SWATCHES = {energy: ENERGY_COLORS, ghg: GHG_COLORS};
 
 type Props = {
   scale: keyof typeof SWATCHES;

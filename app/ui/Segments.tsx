@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.sm,
+    padding: space.xs,
     borderRadius: radius.card,
   },
   selected: {backgroundColor: colors.surface, boxShadow: shadows.card},

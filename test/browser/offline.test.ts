@@ -7,20 +7,13 @@ import {eventually} from '../support/stack';
 
 const BANNER = /^Offline, data from \d{1,2} \w+ \d{4}$/;
 
-const setOnline = async (phone: Phone, isOnline: boolean) => {
-  await phone.page.evaluate(
-    `sessionStorage['preview/phone'] = '{"isOnline":${isOnline}}'`,
-  );
-  await phone.send({type: 'state'});
-};
-
 const stored = ({page}: Phone) =>
   page.evaluate<string>('Object.entries(localStorage).join()');
 
 describe('offline', () => {
   const preview = previewForSuite();
   const house = () => preview.stack.stop('house').cadastralRef;
-  const card = (phone: Phone) => phone.button(/· Plot [A-Z]+ \d+/).first();
+  const card = (phone: Phone) => phone.button(/· Plot\s[A-Z]+\s\d+/).first();
 
   it('acceptance check 10: Offline cache', async () => {
     const phone = await preview.openPhone();
@@ -28,7 +21,7 @@ describe('offline', () => {
     await openSheet(phone, house());
     assert.ok(await phone.button('PDF').isEnabled());
 
-    await setOnline(phone, false);
+    await phone.setOnline(false);
     await phone.page.reload();
     await phone.tab('Saved').click();
     await phone.radio(/^Recent/).click();
@@ -42,7 +35,7 @@ describe('offline', () => {
     assert.ok(await phone.button('PDF').isDisabled());
     await phone.text('The PDF and saving need a connection.').waitFor();
 
-    await setOnline(phone, true);
+    await phone.setOnline(true);
     await phone.text(BANNER).waitFor({state: 'detached'});
     assert.ok(await phone.button('PDF').isEnabled());
   });
@@ -77,7 +70,7 @@ describe('offline', () => {
     await eventually(async () =>
       assert.match(await stored(phone), /seismicZone/),
     );
-    await setOnline(phone, false);
+    await phone.setOnline(false);
     await phone.tab('Saved').click();
     await card(phone).click();
     const geohazards = section(phone, 'Geohazards');

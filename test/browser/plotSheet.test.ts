@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
 import {describe, it} from 'node:test';
 import type {Request} from 'playwright-core';
 import {signInOnPhone} from '../support/account';
@@ -81,10 +80,9 @@ describe('the plot sheet', () => {
   });
 
   it('offers a listing’s other plots', async () => {
-    const {body} = await preview.stack.get('/dev/listings');
-    const {listing} = body.items.find(({id}: any) => id === 'address');
+    const {listing} = await preview.sampleListing('address');
     const phone = await preview.openPhone();
-    await phone.send({type: 'incoming', incoming: {kind: 'share', listing}});
+    await phone.share(listing);
     await phone.button(/^See the \d+ other plots$/).click();
     await phone.text('The match and its neighbours').waitFor();
   });
@@ -200,14 +198,8 @@ describe('the plot sheet', () => {
     await phone.button('PDF').click();
     await phone.text('The report could not be made').waitFor();
 
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      phone.button('PDF').click(),
-    ]);
-    assert.equal(download.suggestedFilename(), `Lopin-${refOf('house')}.pdf`);
-    assert.match(
-      readFileSync(await download.path(), 'latin1'),
-      /^%PDF-[^]*%%EOF\s*$/,
-    );
+    const {name, bytes} = await phone.fileFrom(phone.button('PDF').click());
+    assert.equal(name, `Lopin-${refOf('house')}.pdf`);
+    assert.match(bytes.toString('latin1'), /^%PDF-[^]*%%EOF\s*$/);
   });
 });

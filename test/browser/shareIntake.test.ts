@@ -8,13 +8,10 @@ const UNMATCHED = "Couldn't match this listing";
 describe('share intake', () => {
   const preview = previewForSuite({preload: []});
 
-  const sample = async (id: string): Promise<SampleListing> => {
-    const {body} = await preview.stack.get('/dev/listings');
-    return body.items.find((item: SampleListing) => item.id === id);
-  };
+  const sample = (id: string) => preview.sampleListing(id);
   const share = async (listing: SampleListing['listing'], on?: Phone) => {
     const phone = on ?? (await preview.openPhone());
-    await phone.send({type: 'incoming', incoming: {kind: 'share', listing}});
+    await phone.share(listing);
     return phone;
   };
   const sheetOf = ({page}: Phone, ref: string | null) =>
@@ -103,6 +100,31 @@ describe('share intake', () => {
     await phone.text(/Lopin cannot be reached/).waitFor();
     await phone.button('Find the property').click();
     await sheetOf(phone, cadastralRef);
+  });
+
+  it('asks before dropping typed text', async () => {
+    const phone = await share({});
+    await phone.field('Link or description').fill('Maison de 118 m²');
+    await phone.button('Back').click();
+    await phone.button('Keep editing').click();
+    await phone.page.getByRole('dialog').waitFor({state: 'detached'});
+    assert.equal(
+      await phone.field('Link or description').inputValue(),
+      'Maison de 118 m²',
+    );
+
+    await phone.button('Back').click();
+    await phone.button('Leave').click();
+    await phone.field('Search the map').waitFor();
+  });
+
+  it('goes back from the form to the candidates that led to it', async () => {
+    const phone = await share((await sample('candidates')).listing);
+    await phone.button('Not there? Add details').click();
+    await phone.button('Back').click();
+    await phone.text(/^\d+ possible plots$/).waitFor();
+    await phone.button('Back').click();
+    await phone.field('Search the map').waitFor();
   });
 
   it('says when nothing matches, and offers manual search', async () => {

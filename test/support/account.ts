@@ -43,7 +43,7 @@ export const signInOnPhone = async (
 
 /** On the paywall. A guest then gets the sign-in screen. */
 export const buyPass = (phone: Phone) =>
-  phone.button(/^(Buy the 24-hour pass|Acheter le pass 24 heures)$/).click();
+  phone.button(/^(Buy the 24-hour pass|Acheter le pass 24\sh)$/).click();
 
 /** Brings the app to the foreground, which makes it ask for news of the account. */
 export const returnToApp = ({page}: Phone) =>

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
 import {after, afterEach, before} from 'node:test';
 import type {Point} from '@lopin/domain/geo';
 import type {Browser, Page} from 'playwright-core';
+import type {SharedListing} from '../../app/services/device/Device';
 import {launchChromium} from '../../dev/launchChromium';
+import type {SampleListing} from '../../dev/listings/sample';
 import {pixelOf} from '../../dev/pixelOf';
 import type {PhoneEvent, PhoneState} from '../../dev/preview/remote';
 import {serveBuiltPreview} from '../../dev/servePreview';
@@ -45,6 +48,26 @@ const drive = (page: Page, stack: TestStack) => {
       page.getByText(text).filter({visible: true}),
     openLink: (url: string) =>
       send({type: 'incoming', incoming: {kind: 'link', url}}),
+    share: (listing: SharedListing) =>
+      send({type: 'incoming', incoming: {kind: 'share', listing}}),
+    /** The side panel's airplane mode, which outlives a reload. */
+    setOnline: async (isOnline: boolean) => {
+      await page.evaluate(
+        `sessionStorage['preview/phone'] = '{"isOnline":${isOnline}}'`,
+      );
+      await send({type: 'state'});
+    },
+    /** Waits until a bottom sheet has finished sliding up. */
+    sheetIsUp: () => page.getByRole('dialog').getByRole('heading').hover(),
+    /** The file that an action hands to the share sheet. */
+    fileFrom: async (action: Promise<void>) => {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        action,
+      ]);
+      const bytes = readFileSync(await download.path());
+      return {name: download.suggestedFilename(), bytes};
+    },
     /** The addresses that the app asked the phone to open; none is really opened. */
     openedUrls: () => page.evaluate<string[]>('window.openedUrls'),
     tapMap: async (point: Point) => {
@@ -135,6 +158,10 @@ export const startPreview = async (
     stack,
     url: site.url,
     openPhone,
+    sampleListing: async (id: string): Promise<SampleListing> => {
+      const {body} = await stack.get('/dev/listings');
+      return body.items.find((item: SampleListing) => item.id === id);
+    },
     /** Closes every phone, and fails if one of them threw. */
     reset: async () => {
       await Promise.all(browser.contexts().map(context => context.close()));

@@ -23,7 +23,7 @@ type Props = MapSearchOptions & {
 };
 
 const MapSearch = ({children, ...options}: Props) => {
-  const {t} = useTranslation(['map', 'common']);
+  const {t} = useTranslation(['map', 'common', 'listing']);
   const search = useMapSearch(options);
 
   const handleClear = () => {
@@ -78,7 +78,7 @@ const MapSearch = ({children, ...options}: Props) => {
           <Card style={styles.listing}>
             <ListRow
               icon="link-variant"
-              label={t('search.listing')}
+              label={t('listing:title')}
               detail={t('search.listingDetail')}
               onPress={search.handleListing}
               isLast

@@ -1,11 +1,13 @@
 import {
   boundsAround,
-  boundsOf,
+  boundsOfPositions,
   centreOf,
   distanceM,
+  polygonsOf,
   type Bounds,
   type Outline,
   type Point,
+  type Position,
 } from '@lopin/domain/geo';
 
 export const FRANCE: Bounds = {west: -5.3, south: 41.2, east: 9.8, north: 51.2};
@@ -14,15 +16,29 @@ export const FRANCE: Bounds = {west: -5.3, south: 41.2, east: 9.8, north: 51.2};
 const STREET_RADIUS_M = 90;
 // As far out as plots still show.
 const TOWN_RADIUS_M = 450;
+// Room for a pin on the edge.
+const MARGIN = 1.25;
 
 export const streetAround = (point: Point) =>
   boundsAround(point, STREET_RADIUS_M);
 
 export const townAround = (point: Point) => boundsAround(point, TOWN_RADIUS_M);
 
-export const plotInItsStreet = (outline: Outline): Bounds => {
-  const bounds = boundsOf(outline);
+export const cornersOf = (outline: Outline) => polygonsOf(outline).flat(2);
+
+/** Shows all these positions with a margin, and at least `minRadiusM` around their middle. */
+export const frameAround = (
+  positions: Position[],
+  minRadiusM = STREET_RADIUS_M,
+): Bounds => {
+  if (positions.length === 0) {
+    return FRANCE;
+  }
+  const bounds = boundsOfPositions(positions);
   const centre = centreOf(bounds);
-  const reachM = distanceM(centre, {lat: bounds.north, lon: bounds.east});
-  return boundsAround(centre, Math.max(STREET_RADIUS_M, reachM));
+  const reachM = Math.max(
+    distanceM(centre, {...centre, lat: bounds.north}),
+    distanceM(centre, {...centre, lon: bounds.east}),
+  );
+  return boundsAround(centre, Math.max(minRadiusM, MARGIN * reachM));
 };

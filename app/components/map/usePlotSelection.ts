@@ -14,7 +14,7 @@ import type {
   MapShape,
   Viewport,
 } from '../../services/device/MapView';
-import {plotInItsStreet, streetAround, townAround} from './framing';
+import {cornersOf, frameAround, streetAround, townAround} from './framing';
 import {showsPlots} from './useTiles';
 
 // A quicker answer needs no sign that it is coming.
@@ -104,7 +104,7 @@ export const usePlotSelection = (
     const target = cadastralRef ? {cadastralRef} : addressId && {addressId};
     const plot = target && (await select(target, t('noPlotAtAddress')));
     if (plot) {
-      map.current?.show(plotInItsStreet(plot.geometry));
+      map.current?.show(frameAround(cornersOf(plot.geometry)));
     }
   };
 

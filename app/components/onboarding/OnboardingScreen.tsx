@@ -14,7 +14,7 @@ import LegalLinks from '../settings/LegalLinks';
 import IntroPicture from './IntroPicture';
 
 const OnboardingScreen = ({navigation}: ScreenProps<'Onboarding'>) => {
-  const {t} = useTranslation(['onboarding', 'settings', 'account']);
+  const {t} = useTranslation(['onboarding', 'settings', 'account', 'common']);
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const [analytics, setAnalytics] = useState(false);
@@ -26,7 +26,7 @@ const OnboardingScreen = ({navigation}: ScreenProps<'Onboarding'>) => {
 
   const footer = (
     <>
-      <Button label={t('openMap')} onPress={handleFinish} />
+      <Button label={t('common:openMap')} onPress={handleFinish} />
       {user ? (
         <Text variant="small" color="muted" style={styles.signedIn}>
           {t('signedInAs', {email: user.authSubject})}

@@ -1,27 +1,20 @@
-import {
-  boundsAround,
-  boundsOf,
-  centreOf,
-  distanceM,
-  type Outline,
-} from '@lopin/domain/geo';
+import type {Outline} from '@lopin/domain/geo';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {cornersOf, frameAround} from '../map/framing';
 import PlotMap from '../map/PlotMap';
 
-const MARGIN_M = 14;
+// A house is shown with its street and its neighbours.
+const MIN_RADIUS_M = 34;
 
 type Props = {outline: Outline};
 
 const PlotPicture = ({outline}: Props) => {
   const {t} = useTranslation('sheet');
-  const bounds = boundsOf(outline);
-  const centre = centreOf(bounds);
-  const reachM = distanceM(centre, {lat: bounds.north, lon: bounds.east});
   return (
     <PlotMap
       isStill
-      initialBounds={boundsAround(centre, reachM + MARGIN_M)}
+      initialBounds={frameAround(cornersOf(outline), MIN_RADIUS_M)}
       shapes={[{id: 'plot', outline, tone: 'plot'}]}
       accessibilityLabel={t('picture')}
     />

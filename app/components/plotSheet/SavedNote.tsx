@@ -7,7 +7,7 @@ import NoteSheet from '../saved/NoteSheet';
 type Props = {cadastralRef: string};
 
 const SavedNote = ({cadastralRef}: Props) => {
-  const {t} = useTranslation('sheet');
+  const {t} = useTranslation(['sheet', 'saved']);
   const [isEditing, setIsEditing] = useState(false);
   const saved = useAppSelector(state =>
     state.saved.plots.find(({plotRef}) => plotRef === cadastralRef),
@@ -17,7 +17,7 @@ const SavedNote = ({cadastralRef}: Props) => {
       <>
         <ListRow
           icon="note-edit-outline"
-          label={t(saved.note ? 'note' : 'addNote')}
+          label={t(saved.note ? 'note' : 'saved:note.add')}
           detail={saved.note}
           onPress={() => setIsEditing(true)}
           isLast

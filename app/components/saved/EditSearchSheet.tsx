@@ -1,11 +1,8 @@
-import {MAX_SEARCH_NAME_LENGTH} from '@lopin/domain/limits';
-import {searchNameSchema, type SavedSearch} from '@lopin/domain/saved';
-import {useState} from 'react';
+import type {SavedSearch} from '@lopin/domain/saved';
 import {useTranslation} from 'react-i18next';
 import {savedApi} from '../../services/api/savedApi';
-import BottomSheet from '../../ui/BottomSheet';
 import Button from '../../ui/Button';
-import TextField from '../../ui/TextField';
+import SearchNameSheet from './SearchNameSheet';
 import {useSavedChange} from './useSavedChange';
 
 type Props = {
@@ -17,46 +14,25 @@ type Props = {
 
 const EditSearchSheet = ({search, isVisible, onClose, onDelete}: Props) => {
   const {t} = useTranslation('saved');
-  const {attempt, isBusy, error} = useSavedChange();
+  const change = useSavedChange();
   const [renameSearch] = savedApi.useRenameSearchMutation();
-  const [draft, setDraft] = useState<string>();
-  const name = draft ?? search.name;
-  const fault = searchNameSchema.safeParse(name).success
-    ? null
-    : t('searches.badName', {max: MAX_SEARCH_NAME_LENGTH});
-
-  const handleRename = async () => {
-    if (!fault && (await attempt(renameSearch({id: search.id, name})))) {
-      setDraft(undefined);
-      onClose();
-    }
-  };
 
   return (
-    <BottomSheet
+    <SearchNameSheet
       title={t('searches.editTitle')}
+      confirmLabel={t('searches.rename')}
+      name={search.name}
+      change={change}
       isVisible={isVisible}
+      onConfirm={name => change.attempt(renameSearch({id: search.id, name}))}
       onClose={onClose}>
-      <TextField
-        label={t('searches.name')}
-        value={name}
-        onChangeText={setDraft}
-        onSubmitEditing={handleRename}
-        error={fault ?? error ?? undefined}
-      />
-      <Button
-        label={t('searches.rename')}
-        isBusy={isBusy}
-        disabled={!!fault}
-        onPress={handleRename}
-      />
       <Button
         variant="plain"
         icon="trash-can-outline"
         label={t('delete')}
         onPress={onDelete}
       />
-    </BottomSheet>
+    </SearchNameSheet>
   );
 };
 

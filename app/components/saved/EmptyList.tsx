@@ -9,15 +9,15 @@ export const LISTS = ['plots', 'searches', 'recent'] as const;
 export type ListName = (typeof LISTS)[number];
 
 const WAYS_TO_FILL = {
-  plots: {icon: 'bookmark-outline', tab: 'Map', label: 'openMap'},
+  plots: {icon: 'bookmark-outline', tab: 'Map', label: 'common:openMap'},
   searches: {icon: 'home-search-outline', tab: 'Search', label: 'startSearch'},
-  recent: {icon: 'history', tab: 'Map', label: 'openMap'},
+  recent: {icon: 'history', tab: 'Map', label: 'common:openMap'},
 } as const;
 
 type Props = {list: ListName; offersSignIn: boolean};
 
 const EmptyList = ({list, offersSignIn}: Props) => {
-  const {t} = useTranslation('saved');
+  const {t} = useTranslation(['saved', 'common']);
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const {icon, tab, label} = WAYS_TO_FILL[list];

@@ -10,7 +10,7 @@ type Change = Promise<{error?: unknown}>;
 
 /** What every change to a saved item shares: it needs the server, and says why it failed. */
 export const useSavedChange = () => {
-  const {t} = useTranslation('saved');
+  const {t} = useTranslation(['saved', 'common']);
   const failureText = useFailureText();
   const isOnline = useIsOnline();
   const [isBusy, setIsBusy] = useState(false);
@@ -36,7 +36,7 @@ export const useSavedChange = () => {
   // The item's row is gone by now, so a failed undo is offered again in a toast.
   const offerUndo = (message: string, undo: () => Change) =>
     showToast(message, {
-      label: t('undo'),
+      label: t('common:undo'),
       onPress: async () => {
         const {error} = await undo();
         if (error) {

@@ -78,7 +78,7 @@ const ResultsScreen = ({route, navigation}: ScreenProps<'Results'>) => {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  views: {flexGrow: 1},
+  views: {flexGrow: 1, minWidth: 124},
   noAnswer: {flexGrow: 1, padding: space.lg},
   toolbar: {
     flexDirection: 'row',

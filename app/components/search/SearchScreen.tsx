@@ -12,13 +12,13 @@ import {useSearchForm} from './builder/useSearchForm';
 import ZoneFields from './builder/ZoneFields';
 
 const SearchScreen = () => {
-  const {t} = useTranslation('search');
+  const {t} = useTranslation(['search', 'common']);
   const isOnline = useIsOnline();
   const form = useSearchForm();
   return (
     <Screen
       tab="Search"
-      title={t('title')}
+      title={t('common:tabs.Search')}
       scrolls
       scrollRef={form.scroll}
       actions={
@@ -26,7 +26,9 @@ const SearchScreen = () => {
       }
       footer={
         <>
-          {!isOnline && <Banner icon="wifi-off" message={t('offline')} />}
+          {!isOnline && (
+            <Banner icon="cloud-off-outline" message={t('offline')} />
+          )}
           <Button
             icon="magnify"
             label={t('run')}

@@ -21,7 +21,12 @@ const AccountBox = ({user}: Props) => {
           <Icon name={user ? 'account' : 'account-outline'} color="accent" />
         </View>
         <View style={styles.texts}>
-          <Text variant="strong">{user?.authSubject ?? t('guest')}</Text>
+          <Text
+            variant="strong"
+            numberOfLines={user ? 1 : undefined}
+            ellipsizeMode="middle">
+            {user?.authSubject ?? t('guest')}
+          </Text>
           <Text variant="small" color="muted">
             {user
               ? t('memberSince', {month: format.month(user.createdAt)})

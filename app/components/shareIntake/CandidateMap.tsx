@@ -1,10 +1,3 @@
-import {
-  boundsAround,
-  boundsOfPositions,
-  centreOf,
-  distanceM,
-  polygonsOf,
-} from '@lopin/domain/geo';
 import type {Candidate} from '@lopin/domain/listing';
 import {plotName} from '@lopin/domain/wording/plotHeading';
 import {useRef} from 'react';
@@ -12,20 +5,17 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../i18n/useLanguage';
 import type {MapHandle, MapPin} from '../../services/device/MapView';
+import {cornersOf, frameAround} from '../map/framing';
 import PlotMap from '../map/PlotMap';
 
 /** Near enough to tell a roof and a pool. */
 const MIN_RADIUS_M = 35;
-const ROOM_FOR_PINS = 1.2;
 
-const frame = (candidates: Candidate[]) => {
-  const bounds = boundsOfPositions(
-    candidates.flatMap(({plot}) => polygonsOf(plot.geometry).flat(2)),
+const frame = (candidates: Candidate[]) =>
+  frameAround(
+    candidates.flatMap(({plot}) => cornersOf(plot.geometry)),
+    MIN_RADIUS_M,
   );
-  const centre = centreOf(bounds);
-  const reachM = distanceM(centre, {lat: bounds.north, lon: bounds.east});
-  return boundsAround(centre, Math.max(MIN_RADIUS_M, reachM * ROOM_FOR_PINS));
-};
 
 export const markOf = (
   index: number,

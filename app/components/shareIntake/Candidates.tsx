@@ -4,9 +4,9 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../navigation/routes';
 import {space} from '../../styles/tokens';
 import Button from '../../ui/Button';
+import Intro from '../../ui/Intro';
 import CandidateCard from './CandidateCard';
 import CandidateMap, {markOf} from './CandidateMap';
-import Intro from './Intro';
 
 type Props = {answer: ListingAnswer; onRefine: () => void};
 
@@ -27,6 +27,7 @@ const Candidates = ({answer: {outcome, candidates}, onRefine}: Props) => {
       />
       <ScrollView contentContainerStyle={styles.list}>
         <Intro
+          role="status"
           title={
             isMatch ? t('matchTitle') : t('title', {count: candidates.length})
           }

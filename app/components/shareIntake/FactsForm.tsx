@@ -2,14 +2,16 @@ import {PROPERTY_TYPES} from '@lopin/domain/listing';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../styles/tokens';
+import Field from '../../ui/Field';
+import Intro from '../../ui/Intro';
 import RatingLadder from '../../ui/RatingLadder';
 import Segments from '../../ui/Segments';
-import Text from '../../ui/Text';
 import TextField from '../../ui/TextField';
 import {
   UNITS,
   type FactsDraft,
   type Faults,
+  type FieldName,
   type FigureName,
 } from './factsDraft';
 import TownField from './TownField';
@@ -23,14 +25,14 @@ type Props = {
 };
 
 const FactsForm = ({draft, faults, onChange}: Props) => {
-  const {t} = useTranslation('listing');
+  const {t} = useTranslation(['listing', 'common']);
   const {mode, propertyType} = draft;
 
-  const errorOf = (name: keyof Faults) => {
+  const errorOf = (name: FieldName) => {
     const fault = faults[name];
     return fault && t(`faults.${fault}`);
   };
-  const bind = (name: FigureName | 'certificateDate' | 'description') => ({
+  const bind = (name: FieldName) => ({
     label: t(`form.${name}`),
     value: draft[name],
     error: errorOf(name),
@@ -48,8 +50,7 @@ const FactsForm = ({draft, faults, onChange}: Props) => {
   const ladder = (scale: 'energy' | 'ghg') => {
     const name = `${scale}Class` as const;
     return (
-      <View style={styles.ladder}>
-        <Text variant="label">{t(`form.${name}`)}</Text>
+      <Field label={t(`common:scales.${scale}`)}>
         <RatingLadder
           scale={scale}
           selected={[draft[name]]}
@@ -57,20 +58,16 @@ const FactsForm = ({draft, faults, onChange}: Props) => {
             onChange({[name]: rating === draft[name] ? undefined : rating})
           }
         />
-      </View>
+      </Field>
     );
   };
 
   const certificate = (
     <>
-      <View style={styles.group}>
-        <Text variant="strong" role="heading">
-          {t('form.certificate')}
-        </Text>
-        <Text variant="small" color="muted">
-          {t('form.certificateHint')}
-        </Text>
-      </View>
+      <Intro
+        title={t('common:certificate')}
+        message={t('form.certificateHint')}
+      />
       <View style={styles.row}>
         <TextField
           {...bind('certificateDate')}
@@ -135,8 +132,6 @@ const FactsForm = ({draft, faults, onChange}: Props) => {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: space.md},
   half: {flex: 1},
-  ladder: {gap: 6},
-  group: {marginTop: space.sm},
 });
 
 export default FactsForm;

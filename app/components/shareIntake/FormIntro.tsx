@@ -1,6 +1,6 @@
 import type {ListingAnswer} from '@lopin/domain/listing';
 import {useTranslation} from 'react-i18next';
-import Intro from './Intro';
+import Intro from '../../ui/Intro';
 
 type Props = {answer?: ListingAnswer};
 
@@ -8,7 +8,13 @@ type Props = {answer?: ListingAnswer};
 const FormIntro = ({answer}: Props) => {
   const {t} = useTranslation('listing');
   if (!answer || answer.candidates.length > 0) {
-    return <Intro title={t('start.title')} message={t('start.message')} />;
+    return (
+      <Intro
+        role="status"
+        title={t('start.title')}
+        message={t('start.message')}
+      />
+    );
   }
   const {unreadPage, missing = 'none', unplacedAddress, facts} = answer;
   const context = facts.propertyType === 'land' ? 'land' : undefined;
@@ -20,6 +26,7 @@ const FormIntro = ({answer}: Props) => {
   ];
   return (
     <Intro
+      role="status"
       title={t('unmatched')}
       message={sentences.filter(Boolean).join(' ')}
     />

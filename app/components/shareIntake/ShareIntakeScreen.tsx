@@ -1,3 +1,4 @@
+import {joined} from '@lopin/domain/wording/parts';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
@@ -9,8 +10,10 @@ import Button from '../../ui/Button';
 import EmptyState from '../../ui/EmptyState';
 import IconButton from '../../ui/IconButton';
 import Candidates from './Candidates';
+import type {FieldName} from './factsDraft';
 import FactsForm from './FactsForm';
 import FormIntro from './FormIntro';
+import LeaveGuard from './LeaveGuard';
 import Locating from './Locating';
 import {useShareIntake} from './useShareIntake';
 
@@ -36,10 +39,15 @@ const ShareIntakeScreen = ({route}: ScreenProps<'ShareIntake'>) => {
   );
 
   if (step === 'form') {
-    const hasFaults = Object.keys(intake.faults).length > 0;
+    // Named here, since they may have scrolled out of sight.
+    const fields = joined(
+      ...Object.keys(intake.faults).map(name => t(`form.${name as FieldName}`)),
+    );
     const footer = (
       <>
-        {hasFaults && <Banner tone="danger" message={t('form.check')} />}
+        {!!fields && (
+          <Banner tone="danger" message={t('form.check', {fields})} />
+        )}
         {failure && <Banner tone="danger" message={failureText(failure)} />}
         {intake.isLoadingTown && <Banner message={t('loadingTown')} />}
         <Button
@@ -69,6 +77,7 @@ const ShareIntakeScreen = ({route}: ScreenProps<'ShareIntake'>) => {
           onChange={intake.change}
         />
         {manualSearch}
+        <LeaveGuard hasTyped={intake.hasTyped} onStepBack={intake.stepBack} />
       </Screen>
     );
   }
@@ -77,7 +86,7 @@ const ShareIntakeScreen = ({route}: ScreenProps<'ShareIntake'>) => {
     <Screen title={t('title')} footer={manualSearch}>
       {answer && <Candidates answer={answer} onRefine={intake.refine} />}
       {!answer && !failure && <Locating isLoadingTown={intake.isLoadingTown} />}
-      {failure && (
+      {!answer && failure && (
         <EmptyState
           icon="cloud-off-outline"
           title={t('unmatched')}

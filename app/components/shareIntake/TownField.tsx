@@ -16,7 +16,7 @@ type Props = {
 };
 
 const TownField = ({town, error, onChange}: Props) => {
-  const {t} = useTranslation('listing');
+  const {t} = useTranslation(['listing', 'common']);
   const [typed, setTyped] = useState('');
   // A town filled in by the server needs no suggestions.
   const suggestions = usePlaceSuggestions(typed === town ? typed : '', {
@@ -36,7 +36,7 @@ const TownField = ({town, error, onChange}: Props) => {
     <View style={styles.field}>
       <TextField
         label={t('form.town')}
-        placeholder={t('form.townPlaceholder')}
+        placeholder={t('common:places.townHint')}
         value={town}
         error={error}
         maxLength={MAX_QUERY_LENGTH}

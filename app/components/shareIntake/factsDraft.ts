@@ -16,11 +16,10 @@ export const UNITS = {
 export type FigureName = keyof typeof UNITS;
 const FIGURES = Object.keys(UNITS) as FigureName[];
 
+export type FieldName = FigureName | 'certificateDate' | 'town' | 'description';
+
 /** The form as typed. */
-export type FactsDraft = Record<
-  FigureName | 'certificateDate' | 'town' | 'description',
-  string
-> &
+export type FactsDraft = Record<FieldName, string> &
   Pick<
     ListingFacts,
     'communeCode' | 'propertyType' | 'energyClass' | 'ghgClass'
@@ -28,7 +27,7 @@ export type FactsDraft = Record<
 
 type Fault =
   NonNullable<TypedNumber['fault']> | 'outOfRange' | 'notADate' | 'reversed';
-export type Faults = Partial<Record<keyof FactsDraft, Fault>>;
+export type Faults = Partial<Record<FieldName, Fault>>;
 
 /** The form filled with what the server read. */
 export const draftOf = (

@@ -27,6 +27,7 @@ export const useShareIntake = (listing: SharedListing) => {
   // A pasted text completes the share, and not a text pasted before it.
   const [sharedFacts, setSharedFacts] = useState<ListingFacts>({});
   const [draft, setDraft] = useState(() => draftOf({}));
+  const [hasTyped, setHasTyped] = useState(false);
   const [showsFaults, setShowsFaults] = useState(false);
 
   useEffect(() => {
@@ -64,9 +65,15 @@ export const useShareIntake = (listing: SharedListing) => {
     answer,
     draft,
     faults: showsFaults ? faults : {},
-    change: (changes: Partial<FactsDraft>) =>
-      setDraft(current => ({...current, ...changes})),
+    hasTyped,
+    change: (changes: Partial<FactsDraft>) => {
+      setDraft(current => ({...current, ...changes}));
+      setHasTyped(had => had || !changes.mode);
+    },
     refine: () => setStep('form'),
+    stepBack: answer?.candidates.length
+      ? () => setStep('candidates')
+      : undefined,
     submit: () => {
       setShowsFaults(true);
       Keyboard.dismiss();

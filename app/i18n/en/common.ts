@@ -5,9 +5,14 @@ export default {
   cancel: 'Cancel',
   clear: 'Clear',
   retry: 'Retry',
+  undo: 'Undo',
+  openMap: 'Open the map',
   loading: 'Loading…',
   pro: 'Pro',
   locked: 'Locked: needs Pro',
+  certificate: 'Energy certificate (DPE)',
+  scales: {energy: 'Energy rating', ghg: 'Greenhouse gas rating'},
+  scaleMarks: {energy: 'DPE', ghg: 'CO₂'},
   energyClass: 'Energy class {{rating}}',
   ghgClass: 'Greenhouse gas class {{rating}}',
   linkFailed: 'This link could not be opened.',
@@ -21,6 +26,7 @@ export default {
     unexpected: 'Something went wrong. Try again.',
   },
   places: {
+    townHint: 'Name or postcode',
     none: 'Nothing found. Check the spelling, or add the town.',
     refNotOnPlan:
       'This reference is not on the current plan. The plot may have been divided or renumbered.',

@@ -1,5 +1,5 @@
 export default {
-  title: 'Find a listing',
+  title: 'Locate a listing',
   locating: 'Locating…',
   comparing: 'Comparing the listing with the public records.',
   loadingTown:
@@ -58,7 +58,6 @@ export default {
     paste: 'Paste the text',
     type: 'Type figures',
     town: 'Town',
-    townPlaceholder: 'Name or postcode',
     description: 'Link or description',
     descriptionHint:
       'Copy the whole text, with the small print on energy at its end.',
@@ -66,17 +65,20 @@ export default {
     types: {house: 'House', flat: 'Flat', land: 'Land'},
     livingAreaM2: 'Living area',
     landAreaM2: 'Land area',
-    certificate: 'Energy certificate (DPE)',
     certificateHint: 'Fill in what the listing shows. The date helps most.',
     certificateDate: 'Date',
     datePlaceholder: 'DD/MM/YYYY',
     consumptionKwhM2Year: 'Consumption',
     yearlyCostMinEur: 'Yearly cost, from',
     yearlyCostMaxEur: 'Yearly cost, to',
-    energyClass: 'Energy class',
-    ghgClass: 'Greenhouse gas class',
-    check: 'Check the fields marked in red.',
+    check: 'To check: {{fields}}',
     submit: 'Find the property',
+  },
+  leave: {
+    title: 'Leave this form?',
+    message: 'What you typed will be lost.',
+    stay: 'Keep editing',
+    confirm: 'Leave',
   },
   faults: {
     empty: 'Fill this in.',

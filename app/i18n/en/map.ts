@@ -2,9 +2,8 @@ export default {
   label: 'Map of plots',
   search: {
     label: 'Search the map',
-    placeholder: 'Address, town or reference',
+    placeholder: 'Address, town or plot',
     tooLong: 'That is too long: type {{max}} characters at most.',
-    listing: 'Find the property behind a listing',
     listingDetail: 'Paste its link here, or enter its figures',
   },
   locate: 'Locate me',

@@ -8,6 +8,5 @@ export default {
     risks: 'Risks',
     planning: 'Planning',
   },
-  openMap: 'Open the map',
   signedInAs: 'Signed in as {{email}}',
 };

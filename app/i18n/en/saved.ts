@@ -1,12 +1,10 @@
 export default {
   lists: 'Which list',
   delete: 'Delete',
-  undo: 'Undo',
   offline: 'You are offline, so saved items cannot be changed.',
   limitReached:
     'An account holds {{plots}} plots and {{searches}} searches. Delete some to save more.',
   swipeHint: 'Swipe left to delete.',
-  openMap: 'Open the map',
   startSearch: 'Start a search',
   signInToSync: 'Have an account? Sign in',
   plots: {

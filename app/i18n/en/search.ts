@@ -1,12 +1,10 @@
 import {ENERGY_TEXT} from '@lopin/domain/wording/text/energy';
 
 export default {
-  title: 'Search',
   reset: 'Reset',
   run: 'Search plots',
   offline: 'Search needs a connection.',
   wasReset: 'Search reset',
-  undo: 'Undo',
   all: 'All',
   any: 'Any',
   with: 'With',
@@ -17,7 +15,6 @@ export default {
     isochrone: 'Travel time',
     isodistance: 'Distance',
     add: 'Add a municipality',
-    addHint: 'Name or postcode',
     remove: 'Remove {{name}}',
     allowance: 'One at a time, or up to {{max}} with Pro.',
     presets: 'Common values, in {{unit}}',
@@ -53,10 +50,7 @@ export default {
       'The plot’s main zone, where a local plan is published. Building is usually allowed in U.',
   },
   certificate: {
-    title: 'Energy certificate',
     about: 'These filters keep only plots that have a current certificate.',
-    energy: 'Energy rating',
-    ghg: 'Greenhouse gas rating',
     range: '{{min}} to {{max}}',
     dwellingType: 'Type of home',
     issued: 'Issued in the last',
@@ -151,7 +145,7 @@ export default {
     label: 'Sort: {{order}}',
     distance: 'Nearest first',
     area: 'Largest first',
-    newest: 'Newest certificate first',
+    newest: 'Latest rated',
     reference: 'By reference',
   },
   row: {
@@ -172,9 +166,7 @@ export default {
   },
   save: {
     title: 'Save this search',
-    name: 'Name',
     confirm: 'Save',
-    badName: 'Enter a name of 1 to {{max}} characters.',
   },
   csv: {
     export: 'Export as CSV',

@@ -19,7 +19,6 @@ export default {
   referenceCopied: 'Reference copied',
   copyFailed: 'The reference could not be copied.',
   note: 'Your note',
-  addNote: 'Add a note',
   unlock: 'Unlock with Pro',
   proAdds: {
     geohazard:

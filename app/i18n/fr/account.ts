@@ -10,7 +10,7 @@ export default {
   },
   reasons: {
     none: 'Vos parcelles, sur tous vos téléphones',
-    save: 'Gardez-la dans votre compte',
+    save: 'Un compte conserve vos favoris',
     purchase: 'Un compte conserve votre achat',
     expired: 'Votre session a pris fin',
   },
@@ -19,7 +19,7 @@ export default {
   email: 'Adresse e-mail',
   badEmail: 'Saisissez une adresse complète, comme nom@exemple.fr.',
   sendCode: 'Recevoir un code',
-  checkMail: 'Consultez vos e-mails',
+  checkMail: 'Consultez votre messagerie',
   codeSent:
     'Nous avons envoyé un code à {{email}}. Il est valable {{minutes}} minutes.',
   code: 'Code à 6 chiffres',

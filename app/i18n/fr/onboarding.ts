@@ -10,6 +10,5 @@ export default {
     risks: 'Risques',
     planning: 'Urbanisme',
   },
-  openMap: 'Ouvrir la carte',
   signedInAs: 'Compte connecté : {{email}}',
 } satisfies typeof en;

@@ -26,7 +26,7 @@ export default {
     zones: {
       title: 'Recherche par trajet ou distance',
       pitch:
-        'Trouvez les parcelles à portée de voiture, de vélo ou de marche d’un lieu, par les vraies routes.',
+        'Trouvez les parcelles proches d’un lieu en voiture, à vélo ou à pied, d’après le réseau routier.',
     },
     municipalities: {
       title: 'Recherche sur {{municipalities}} communes à la fois',
@@ -62,7 +62,7 @@ export default {
       name: 'Pass 24 heures',
       price: '{{price}}',
       detail: 'Paiement unique, sans abonnement',
-      buy: 'Acheter le pass 24 heures',
+      buy: 'Acheter le pass 24 h',
     },
   },
   passRuns:

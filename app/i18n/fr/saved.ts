@@ -3,14 +3,12 @@ import type en from '../en/saved';
 export default {
   lists: 'Liste affichée',
   delete: 'Supprimer',
-  undo: 'Annuler',
   offline: 'Les favoris ne sont pas modifiables hors ligne.',
   limitReached:
     'Un compte conserve {{plots}} parcelles et {{searches}} recherches. Supprimez-en pour en enregistrer d’autres.',
   swipeHint: 'Balayez vers la gauche pour supprimer.',
-  openMap: 'Ouvrir la carte',
   startSearch: 'Lancer une recherche',
-  signInToSync: 'Déjà un compte ? Se connecter',
+  signInToSync: 'J’ai déjà un compte',
   plots: {
     tab: 'Parcelles',
     emptyTitle: 'Aucune parcelle enregistrée',

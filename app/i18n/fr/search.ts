@@ -2,23 +2,20 @@ import {ENERGY_TEXT} from '@lopin/domain/wording/text/energy';
 import type en from '../en/search';
 
 export default {
-  title: 'Recherche',
   reset: 'Réinitialiser',
-  run: 'Chercher des parcelles',
+  run: 'Rechercher',
   offline: 'La recherche nécessite une connexion.',
   wasReset: 'Recherche réinitialisée',
-  undo: 'Annuler',
   all: 'Tous',
   any: 'Peu importe',
   with: 'Avec',
   without: 'Sans',
   where: {
-    title: 'Où',
+    title: 'Secteur',
     municipalities: 'Communes',
     isochrone: 'Temps de trajet',
     isodistance: 'Distance',
     add: 'Ajouter une commune',
-    addHint: 'Nom ou code postal',
     remove: 'Retirer {{name}}',
     allowance: 'Une à la fois, ou jusqu’à {{max}} avec Pro.',
     presets: 'Valeurs courantes, en {{unit}}',
@@ -56,15 +53,12 @@ export default {
       'La zone principale de la parcelle, si un plan local est publié. En général, on peut construire en zone U.',
   },
   certificate: {
-    title: 'Diagnostic énergétique (DPE)',
     about:
       'Ces filtres ne gardent que les parcelles qui ont un DPE en cours de validité.',
-    energy: 'Classe énergie',
-    ghg: 'Classe climat (GES)',
     range: '{{min}} à {{max}}',
     dwellingType: 'Type de logement',
     issued: 'Établi il y a moins de',
-    anyDate: 'Toute date',
+    anyDate: 'Peu importe',
     months_one: '{{count}} mois',
     months_other: '{{count}} mois',
   },
@@ -116,7 +110,7 @@ export default {
     emptySoFar: 'Rien dans les communes déjà parcourues',
     edit: 'Modifier la recherche',
     locked: 'Cette recherche nécessite Pro',
-    lockedDetail: 'Elle fonctionne avec Pro ou le pass 24 h.',
+    lockedDetail: 'Elle fonctionne avec Pro ou le pass 24 heures.',
     unlock: 'Voir les offres',
     failed: 'La recherche n’a pas abouti',
     sources: 'Sources : {{names}}. Vérifiées le {{date}}.',
@@ -135,7 +129,7 @@ export default {
     unknown_municipality: {
       title: 'Une commune n’existe plus',
       advice:
-        'Elle a peut-être fusionné avec une voisine. Choisissez-la de nouveau sous son nouveau nom.',
+        'Elle a peut-être fusionné avec une voisine. Cherchez-la sous son nouveau nom.',
     },
   },
   notices: {
@@ -156,8 +150,8 @@ export default {
   sort: {
     title: 'Trier',
     label: 'Tri : {{order}}',
-    distance: 'Les plus proches',
-    area: 'Les plus grandes',
+    distance: 'Plus proches',
+    area: 'Plus grandes',
     newest: 'DPE récents',
     reference: 'Par référence',
   },
@@ -179,9 +173,7 @@ export default {
   },
   save: {
     title: 'Enregistrer cette recherche',
-    name: 'Nom',
     confirm: 'Enregistrer',
-    badName: 'Saisissez un nom de 1 à {{max}} caractères.',
   },
   csv: {
     export: 'Exporter en CSV',

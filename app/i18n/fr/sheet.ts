@@ -14,14 +14,13 @@ export default {
   retrySource: 'Source indisponible, réessayer',
   retryPart: 'Source en partie indisponible, réessayer',
   notStored:
-    'Cette section n’est pas sur votre téléphone. Elle se chargera une fois la connexion rétablie.',
+    'Cette rubrique n’est pas sur votre téléphone. Elle se chargera une fois la connexion rétablie.',
   showMore: 'Afficher {{count}} de plus',
   showMoreOf: 'Afficher {{count}} de plus sur {{left}}',
   copyReference: 'Copier la référence',
   referenceCopied: 'Référence copiée',
   copyFailed: 'Impossible de copier la référence.',
   note: 'Votre note',
-  addNote: 'Ajouter une note',
   unlock: 'Débloquer avec Pro',
   proAdds: {
     geohazard:
@@ -30,13 +29,13 @@ export default {
       'Pro ajoute ce qui contraint un projet ici : emplacements réservés, bois classés, abords de monuments, préemption… en termes simples, avec leurs documents.',
   },
   actions: {
-    streetView: 'Vue rue',
+    streetView: 'Vue de rue',
     save: 'Enregistrer',
     saved: 'Enregistrée',
     pdf: 'PDF',
     share: 'Partager',
   },
-  needsConnection: 'Le PDF et les favoris demandent une connexion.',
+  needsConnection: 'Le PDF et les favoris nécessitent une connexion.',
   noImagery: 'Aucune image ici',
   tryGoogle: 'Essayer Google Street View',
   shareFailed: 'Impossible d’ouvrir le partage. Réessayez.',

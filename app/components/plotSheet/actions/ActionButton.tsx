@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {TOUCH_TARGET} from '../../../styles/tokens';
+import {TIGHT_TEXT_SCALE, TOUCH_TARGET} from '../../../styles/tokens';
 import Icon, {type IconName} from '../../../ui/Icon';
 import Spinner from '../../../ui/Spinner';
 import Tap from '../../../ui/Tap';
@@ -44,7 +44,7 @@ const ActionButton = ({
         variant="badge"
         color={color}
         numberOfLines={1}
-        adjustsFontSizeToFit>
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {label}
       </Text>
     </Tap>

@@ -4,6 +4,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsPro} from '../../../auth/useIsPro';
 import {useTrack} from '../../../common/useTrack';
+import {useWithPro} from '../../../common/useWithPro';
 import {useLanguage} from '../../../i18n/useLanguage';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useAppDispatch} from '../../../redux/hooks';
@@ -41,6 +42,7 @@ export const useReport = (
   const navigation = useAppNavigation();
   const language = useLanguage();
   const isPro = useIsPro();
+  const withPro = useWithPro();
   const track = useTrack();
   const [isBusy, setIsBusy] = useState(false);
   const request = useRef<AbortController>(undefined);
@@ -75,7 +77,7 @@ export const useReport = (
   return {
     isLocked: !isPro,
     isBusy,
-    start: isPro ? make : offerPro,
+    start: () => withPro('report', make),
     cancel: () => request.current?.abort(),
   };
 };

@@ -8,6 +8,8 @@ import Text from '../../../ui/Text';
 
 type Props = {entry: Entry; leading?: ReactNode; trailing?: ReactNode};
 
+const isWorded = (tag: Entry['tag']) => !!tag && /\D/.test(tag.label);
+
 /** A title with its figure or tag, over grey lines and a link. */
 const EntryRow = ({
   entry: {title, value, tag, lines, link},
@@ -18,7 +20,9 @@ const EntryRow = ({
     {leading}
     <View style={styles.body}>
       <View style={styles.head}>
-        <Text variant="label" style={[styles.title, !tag && styles.beside]}>
+        <Text
+          variant="label"
+          style={[styles.title, !isWorded(tag) && !trailing && styles.beside]}>
           {title}
         </Text>
         {!!value && <Text variant="strong">{value}</Text>}
@@ -50,7 +54,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   title: {flexGrow: 1, flexShrink: 1},
-  // A long title wraps beside a figure, but pushes a tag to the next line.
+  // A long title wraps beside a figure, but pushes badges to the next line.
   beside: {flexBasis: '36%'},
   // The link's tall touch target would leave a gap.
   link: {marginVertical: -space.sm},

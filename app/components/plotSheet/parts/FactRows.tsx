@@ -23,9 +23,9 @@ const FactRows = ({facts}: Props) =>
   ));
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: space.md},
-  label: {flex: 2},
-  value: {flex: 3},
+  row: {flexDirection: 'row', gap: space.sm},
+  label: {flex: 3},
+  value: {flex: 4},
 });
 
 export default FactRows;

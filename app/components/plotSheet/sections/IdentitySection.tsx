@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../../i18n/useLanguage';
 import {useDevice} from '../../../services/device/useDevice';
-import {colors, radius, space} from '../../../styles/tokens';
+import {colors, radius, space, TIGHT_TEXT_SCALE} from '../../../styles/tokens';
 import IconButton from '../../../ui/IconButton';
 import Text from '../../../ui/Text';
 import {showToast} from '../../../ui/Toasts';
@@ -31,7 +31,10 @@ const IdentitySection = ({data}: Props) => {
           <Text variant="caption" color="muted">
             {reference.label}
           </Text>
-          <Text variant="heading" selectable maxFontSizeMultiplier={1.15}>
+          <Text
+            variant="heading"
+            selectable
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
             {reference.value}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import {AREA_MODES} from '@lopin/domain/search';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {colors, radius, space} from '../../../styles/tokens';
+import {colors, radius, space, TIGHT_TEXT_SCALE} from '../../../styles/tokens';
 import Icon from '../../../ui/Icon';
 import Tap from '../../../ui/Tap';
 import Text from '../../../ui/Text';
@@ -25,14 +25,16 @@ const AreaModes = ({form}: Props) => {
             role="radio"
             aria-checked={isSelected}
             onPress={() =>
-              isLocked ? form.openPaywall('zones') : form.change({areaMode})
+              form.withPro(isLocked ? 'zones' : null, () =>
+                form.change({areaMode}),
+              )
             }
             style={[styles.tile, isSelected && styles.selected]}>
             <Icon name={AREA_ICONS[areaMode]} size={24} color={color} />
             <Text
               variant="badge"
               color={color}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               style={styles.label}>
               {t(`where.${areaMode}`)}
             </Text>

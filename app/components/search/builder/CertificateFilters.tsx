@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import Chip from '../../../ui/Chip';
+import Field from '../../../ui/Field';
 import Segments from '../../../ui/Segments';
 import ChipRow from './ChipRow';
-import Field from './Field';
 import FormSection from './FormSection';
 import RatingPicker from './RatingPicker';
 import type {SearchForm} from './useSearchForm';
@@ -12,9 +12,9 @@ type Props = {form: SearchForm};
 const AGES_IN_MONTHS = [undefined, 1, 3, 6, 12, 24];
 
 const CertificateFilters = ({form}: Props) => {
-  const {t} = useTranslation('search');
+  const {t} = useTranslation(['search', 'common']);
   return (
-    <FormSection title={t('certificate.title')} about={t('certificate.about')}>
+    <FormSection title={t('common:certificate')} about={t('certificate.about')}>
       <RatingPicker form={form} scale="energy" />
       <RatingPicker form={form} scale="ghg" />
       <Field label={t('certificate.dwellingType')}>

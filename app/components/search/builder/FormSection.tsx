@@ -1,6 +1,6 @@
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {space} from '../../../styles/tokens';
-import Text from '../../../ui/Text';
+import Intro from '../../../ui/Intro';
 
 type Props = Pick<ViewProps, 'onLayout' | 'children'> & {
   title: string;
@@ -9,16 +9,7 @@ type Props = Pick<ViewProps, 'onLayout' | 'children'> & {
 
 const FormSection = ({title, about, onLayout, children}: Props) => (
   <View onLayout={onLayout} style={styles.section}>
-    <View>
-      <Text variant="heading" role="heading">
-        {title}
-      </Text>
-      {!!about && (
-        <Text variant="small" color="muted">
-          {about}
-        </Text>
-      )}
-    </View>
+    <Intro title={title} message={about} />
     {children}
   </View>
 );

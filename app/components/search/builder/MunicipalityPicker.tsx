@@ -15,7 +15,7 @@ import type {SearchForm} from './useSearchForm';
 type Props = {form: SearchForm};
 
 const MunicipalityPicker = ({form}: Props) => {
-  const {t} = useTranslation('search');
+  const {t} = useTranslation(['search', 'common']);
   const [text, setText] = useState('');
   const chosen = form.draft.municipalities;
   const {free, pro} = MAX_MUNICIPALITIES;
@@ -27,12 +27,10 @@ const MunicipalityPicker = ({form}: Props) => {
 
   const handlePick = ({communeCode: code, label: name}: Suggestion) => {
     const others = without(code);
-    if (!form.isPro && others.length >= free) {
-      form.openPaywall('municipalities');
-      return;
-    }
-    form.change({municipalities: [...others, {code, name}]});
-    setText('');
+    form.withPro(others.length >= free ? 'municipalities' : null, () => {
+      form.change({municipalities: [...others, {code, name}]});
+      setText('');
+    });
   };
 
   const handleSubmit = () => {
@@ -46,7 +44,7 @@ const MunicipalityPicker = ({form}: Props) => {
     <View style={styles.picker}>
       <TextField
         label={t('where.add')}
-        placeholder={t('where.addHint')}
+        placeholder={t('common:places.townHint')}
         hint={form.isPro || text ? undefined : t('where.allowance', {max: pro})}
         error={
           isFull && text

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../styles/tokens';
 import Chip from '../../../ui/Chip';
+import Field from '../../../ui/Field';
 import Segments from '../../../ui/Segments';
 import ChipRow from './ChipRow';
-import Field from './Field';
 import FormSection from './FormSection';
 import NumberField from './NumberField';
 import ProLock from './ProLock';
@@ -17,18 +17,15 @@ const PlotFilters = ({form}: Props) => {
   const {t} = useTranslation(['search', 'map']);
   const zoneTypes = form.draft.zoneTypes ?? [];
 
-  const handleZone = (tapped: ZoneType) => {
-    // A zone left over from a pass can still be taken off.
-    if (!form.isPro && !zoneTypes.includes(tapped)) {
-      form.openPaywall('zoneType');
-      return;
-    }
-    form.change({
-      zoneTypes: ZONE_TYPES.filter(
-        type => zoneTypes.includes(type) !== (type === tapped),
-      ),
-    });
-  };
+  // A zone left over from a pass can still be taken off.
+  const handleZone = (tapped: ZoneType) =>
+    form.withPro(zoneTypes.includes(tapped) ? null : 'zoneType', () =>
+      form.change({
+        zoneTypes: ZONE_TYPES.filter(
+          type => zoneTypes.includes(type) !== (type === tapped),
+        ),
+      }),
+    );
 
   return (
     <FormSection title={t('plot.title')} onLayout={form.handleFiltersLayout}>

@@ -1,10 +1,10 @@
 import type {Rating} from '@lopin/domain/energy';
 import {isNarrowed, ratingsBetween} from '@lopin/domain/search';
 import {useTranslation} from 'react-i18next';
+import Field from '../../../ui/Field';
 import RatingLadder from '../../../ui/RatingLadder';
 import Text from '../../../ui/Text';
 import {useSearchSummary} from '../useSearchSummary';
-import Field from './Field';
 import {rangeAfterTap} from './ratingRange';
 import type {SearchForm} from './useSearchForm';
 
@@ -12,7 +12,7 @@ type Props = {form: SearchForm; scale: 'energy' | 'ghg'};
 
 /** The ladder from A to G, on which a range is tapped out; it cannot be reversed. */
 const RatingPicker = ({form, scale}: Props) => {
-  const {t} = useTranslation('search');
+  const {t} = useTranslation(['search', 'common']);
   const summary = useSearchSummary();
   const [min, max] = [form.draft[`${scale}Min`], form.draft[`${scale}Max`]];
   const range = min ? ratingsBetween(min, max) : [];
@@ -24,7 +24,7 @@ const RatingPicker = ({form, scale}: Props) => {
 
   return (
     <Field
-      label={t(`certificate.${scale}`)}
+      label={t(`common:scales.${scale}`)}
       aside={
         <Text variant="small" color="muted">
           {isNarrowed(min, max) ? summary.ratings(min, max) : t('any')}

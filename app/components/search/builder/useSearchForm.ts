@@ -8,8 +8,8 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, type LayoutChangeEvent, type ScrollView} from 'react-native';
 import {useIsPro} from '../../../auth/useIsPro';
+import {useWithPro} from '../../../common/useWithPro';
 import {useFormat} from '../../../i18n/useLanguage';
-import {useAppNavigation, type ProFeature} from '../../../navigation/routes';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {
   draftChanged,
@@ -22,10 +22,10 @@ import {useSavedSearch} from '../useSavedSearch';
 import {readDraft} from './readDraft';
 
 export const useSearchForm = () => {
-  const {t} = useTranslation('search');
+  const {t} = useTranslation(['search', 'common']);
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const withPro = useWithPro();
   const isPro = useIsPro();
   const {run} = useSavedSearch();
   const draft = useAppSelector(state => state.searchDraft);
@@ -64,7 +64,10 @@ export const useSearchForm = () => {
   const handleReset = () => {
     dispatch(draftReset());
     setWasTried(false);
-    showToast(t('wasReset'), {label: t('undo'), onPress: () => change(draft)});
+    showToast(t('wasReset'), {
+      label: t('common:undo'),
+      onPress: () => change(draft),
+    });
   };
 
   return {
@@ -75,8 +78,7 @@ export const useSearchForm = () => {
     change,
     type: (name: TypedField, text: string) =>
       change({typed: {...draft.typed, [name]: text}}),
-    openPaywall: (feature: ProFeature) =>
-      navigation.navigate('Paywall', {feature}),
+    withPro,
     handleRun,
     handleReset,
     handleFiltersLayout: ({nativeEvent}: LayoutChangeEvent) => {

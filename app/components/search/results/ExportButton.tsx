@@ -1,8 +1,7 @@
 import type {SearchRow} from '@lopin/domain/searchAnswer';
 import {toDay} from '@lopin/domain/wire';
 import {useTranslation} from 'react-i18next';
-import {useIsPro} from '../../../auth/useIsPro';
-import {useAppNavigation} from '../../../navigation/routes';
+import {useWithPro} from '../../../common/useWithPro';
 import {useDevice} from '../../../services/device/useDevice';
 import IconButton from '../../../ui/IconButton';
 import {showToast} from '../../../ui/Toasts';
@@ -12,9 +11,8 @@ type Props = {rows: SearchRow[]};
 
 const ExportButton = ({rows}: Props) => {
   const {t} = useTranslation('search');
-  const navigation = useAppNavigation();
   const {sharing, clock} = useDevice();
-  const isPro = useIsPro();
+  const withPro = useWithPro();
 
   const handleExport = () =>
     sharing
@@ -30,11 +28,7 @@ const ExportButton = ({rows}: Props) => {
       icon="tray-arrow-down"
       label={t('csv.export')}
       disabled={rows.length === 0}
-      onPress={
-        isPro
-          ? handleExport
-          : () => navigation.navigate('Paywall', {feature: 'export'})
-      }
+      onPress={() => withPro('export', handleExport)}
     />
   );
 };

@@ -1,9 +1,8 @@
 import type {SearchRow} from '@lopin/domain/searchAnswer';
 import {joined} from '@lopin/domain/wording/parts';
-import {plotName} from '@lopin/domain/wording/plotHeading';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFormat, useLanguage} from '../../../i18n/useLanguage';
+import {useFormat} from '../../../i18n/useLanguage';
 import {useAppNavigation} from '../../../navigation/routes';
 import Badge from '../../../ui/Badge';
 import PlotCard from '../../../ui/PlotCard';
@@ -19,7 +18,6 @@ const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
 const ResultCard = ({row}: Props) => {
   const {t} = useTranslation('search');
   const navigation = useAppNavigation();
-  const language = useLanguage();
   const format = useFormat();
   const {certificate} = row;
 
@@ -27,7 +25,7 @@ const ResultCard = ({row}: Props) => {
     certificate &&
     joined(
       certificate.dwellingType && t(`dwellings.${certificate.dwellingType}`),
-      unbroken(t('row.rated', {date: format.shortDate(certificate.issuedAt)})),
+      t('row.rated', {date: unbroken(format.shortDate(certificate.issuedAt))}),
     );
   const ratings = certificate && (
     <>
@@ -71,8 +69,8 @@ const ResultCard = ({row}: Props) => {
     <PlotCard
       testID="result"
       outline={row.geometry}
-      title={row.address ?? plotName(cadastralRef, language)}
-      lines={[place, cadastralRef, home]}
+      title={row.address ?? cadastralRef}
+      lines={[place, row.address && cadastralRef, home]}
       badges={
         <>
           <Badge label={format.area(row.areaM2)} />

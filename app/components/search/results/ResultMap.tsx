@@ -1,5 +1,4 @@
 import {CREDITS} from '@lopin/domain/credits';
-import {polygonsOf} from '@lopin/domain/geo';
 import type {SearchAnswer} from '@lopin/domain/searchAnswer';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,10 +7,11 @@ import type {MapShape} from '../../../services/device/MapView';
 import {colors, radius, space, TOUCH_TARGET} from '../../../styles/tokens';
 import Tap from '../../../ui/Tap';
 import Text from '../../../ui/Text';
+import {cornersOf, frameAround} from '../../map/framing';
 import PlotMap from '../../map/PlotMap';
 import Notices from './Notices';
 import ResultCard from './ResultCard';
-import {frameAround, positionsOf, useResultPins} from './useResultPins';
+import {positionsOf, useResultPins} from './useResultPins';
 import type {Results} from './useResults';
 
 type Props = {answer: SearchAnswer; results: Results};
@@ -35,9 +35,7 @@ const ResultMap = ({answer, results}: Props) => {
       <PlotMap
         ref={marks.map}
         accessibilityLabel={t('results.mapLabel')}
-        initialBounds={frameAround(
-          zone ? polygonsOf(zone).flat(2) : positionsOf(items),
-        )}
+        initialBounds={frameAround(zone ? cornersOf(zone) : positionsOf(items))}
         shapes={shapes}
         pins={marks.pins}
         onPress={marks.handleDeselect}

@@ -1,13 +1,9 @@
 import {MAX_SEARCH_NAME_LENGTH} from '@lopin/domain/limits';
-import {searchNameSchema} from '@lopin/domain/saved';
 import type {SearchRequest} from '@lopin/domain/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Banner from '../../../ui/Banner';
-import BottomSheet from '../../../ui/BottomSheet';
-import Button from '../../../ui/Button';
 import IconButton from '../../../ui/IconButton';
-import TextField from '../../../ui/TextField';
+import SearchNameSheet from '../../saved/SearchNameSheet';
 import {useSaveSearch} from '../../saved/useSaveSearch';
 import {useSearchSummary} from '../useSearchSummary';
 
@@ -16,21 +12,11 @@ type Props = {request: SearchRequest};
 const SaveButton = ({request}: Props) => {
   const {t} = useTranslation('search', {keyPrefix: 'save'});
   const summary = useSearchSummary();
-  const {signIn, save, isBusy, blockedReason, error} = useSaveSearch();
+  const {signIn, save, ...change} = useSaveSearch();
   const [isOpen, setIsOpen] = useState(false);
-  const [name, setName] = useState(() =>
-    summary.where(request).slice(0, MAX_SEARCH_NAME_LENGTH),
-  );
-  const validName = searchNameSchema.safeParse(name).data;
-  const failure = blockedReason ?? error;
 
-  const handleOpen = async () => setIsOpen(!!blockedReason || (await signIn()));
-
-  const handleSave = async () => {
-    if (validName && !blockedReason && (await save(validName, request))) {
-      setIsOpen(false);
-    }
-  };
+  const handleOpen = async () =>
+    setIsOpen(!!change.blockedReason || (await signIn()));
 
   return (
     <>
@@ -39,30 +25,16 @@ const SaveButton = ({request}: Props) => {
         label={t('title')}
         onPress={handleOpen}
       />
-      <BottomSheet
+      <SearchNameSheet
         title={t('title')}
+        confirmLabel={t('confirm')}
+        name={summary.where(request).slice(0, MAX_SEARCH_NAME_LENGTH)}
+        hint={summary.what(request)}
+        change={change}
         isVisible={isOpen}
-        onClose={() => setIsOpen(false)}>
-        <TextField
-          label={t('name')}
-          error={
-            validName ? undefined : t('badName', {max: MAX_SEARCH_NAME_LENGTH})
-          }
-          hint={summary.what(request)}
-          enterKeyHint="done"
-          selectTextOnFocus
-          value={name}
-          onChangeText={setName}
-          onSubmitEditing={handleSave}
-        />
-        {!!failure && <Banner tone="danger" message={failure} />}
-        <Button
-          label={t('confirm')}
-          isBusy={isBusy}
-          disabled={!validName || !!blockedReason}
-          onPress={handleSave}
-        />
-      </BottomSheet>
+        onConfirm={name => save(name, request)}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 };

@@ -1,8 +1,4 @@
 import {
-  boundsAround,
-  boundsOfPositions,
-  centreOf,
-  distanceM,
   toPosition,
   type Bounds,
   type Point,
@@ -16,7 +12,7 @@ import type {
   MapPin,
   Viewport,
 } from '../../../services/device/MapView';
-import {FRANCE} from '../../map/framing';
+import {frameAround} from '../../map/framing';
 import {clusterRows, type Cluster} from './clusterRows';
 import {keyOfRow} from './ResultCard';
 
@@ -25,19 +21,6 @@ const NEAREST_RADIUS_M = 20;
 
 export const positionsOf = (rows: SearchRow[]): Position[] =>
   rows.flatMap(({centroid}) => (centroid ? [toPosition(centroid)] : []));
-
-export const frameAround = (positions: Position[]): Bounds => {
-  if (positions.length === 0) {
-    return FRANCE;
-  }
-  const bounds = boundsOfPositions(positions);
-  const centre = centreOf(bounds);
-  const reachM = Math.max(
-    distanceM(centre, {...centre, lat: bounds.north}),
-    distanceM(centre, {...centre, lon: bounds.east}),
-  );
-  return boundsAround(centre, Math.max(NEAREST_RADIUS_M, 1.15 * reachM));
-};
 
 /** In view, or within half a screen of it. */
 const isNearView = ({lat, lon}: Point, {west, south, east, north}: Bounds) =>
@@ -70,7 +53,9 @@ export const useResultPins = (rows: SearchRow[]) => {
     const isGroup = tapped && tapped.rows.length > 1;
     setSelectedKey(isGroup ? undefined : id);
     if (isGroup) {
-      map.current?.show(frameAround(positionsOf(tapped.rows)));
+      map.current?.show(
+        frameAround(positionsOf(tapped.rows), NEAREST_RADIUS_M),
+      );
     }
   };
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../../styles/tokens';
-import Text from '../../../ui/Text';
+import {space} from '../styles/tokens';
+import Text from './Text';
 
 type Props = {
   label: string;
