@@ -29,3 +29,10 @@ body,
 #root {
   display: flex;
 }
+
+/* On a phone, a screen under another keeps its size. The navigator's web version
+   collapses it, and a list that is still scrolling then forgets its rows. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

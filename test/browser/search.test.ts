@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
 import {describe, test} from 'node:test';
 import {buyPass, fillSignIn, signInOnPhone} from '../support/account';
 import {previewForSuite, type Phone, type Preview} from '../support/browser';
@@ -79,8 +78,13 @@ describe('a search that matches 520 plots', () => {
     const row = rows(phone).filter({hasText: refOf(48)});
     await row.hover();
     const before = await row.boundingBox();
-    // As long as a finger's press: react-native-web reports a scroll's end 100 ms late.
-    await row.click({delay: 200});
+    // In the wake of a scroll, whose end is reported once the sheet covers the list.
+    await row.evaluate(async (card: HTMLElement) => {
+      const list = card.closest('[data-testid=results]')!;
+      list.dispatchEvent(new Event('scroll'));
+      card.click();
+      await new Promise(resolve => setTimeout(resolve, 200));
+    });
     await phone.page
       .getByRole('region', {name: 'Identity'})
       .getByText(refOf(48))
@@ -123,7 +127,6 @@ describe('searching the sample town', () => {
     await phone.radio('Travel time').waitFor();
     await phone.button(`Remove ${nameOf(0)}`).waitFor();
     assert.equal(await phone.field('Area from').inputValue(), '1 200');
-    await phone.button(new RegExp(`^${nameOf(1)}`)).click();
     await phone.button(`Remove ${nameOf(1)}`).waitFor();
   });
 
@@ -212,14 +215,14 @@ describe('searching the sample town', () => {
       assert.ok((await phone.viewport()).zoom > zoom),
     );
 
-    const download = phone.page.waitForEvent('download');
-    await phone.button('Export as CSV').click();
-    const csv = readFileSync(await (await download).path(), 'utf8');
+    const csv = String(
+      (await phone.fileFrom(phone.button('Export as CSV').click())).bytes,
+    );
     assert.equal(csv.trim().split('\r\n').length, 1 + count);
 
     await phone.button('Save this search').click();
     await phone.field('Name').fill('  ');
-    await phone.text('Enter a name of 1 to 60 characters.').waitFor();
+    await phone.text('Give it a name of 1 to 60 characters.').waitFor();
     await phone.field('Name').fill('Near the office');
     await phone.button('Save').click();
     await phone.button('Back').click();

@@ -44,7 +44,7 @@ export const attachSurface = (
     }
   });
 
-  // A screen under another one has no size, so a move asked for then waits.
+  // A move asked for before the first layout waits for it.
   const layOut = () => {
     const {clientWidth, clientHeight} = element;
     if (clientWidth === 0 || clientHeight === 0) {
