@@ -21,7 +21,7 @@ type StoredPlot = Stored &
   Pick<
     PlotRow,
     'areaM2' | 'buildingCount' | 'builtAreaM2' | 'poolCount' | 'zoneType'
-  > & {outline: Buffer; certificate: string | null};
+  > & {outline: Buffer; certificateAndDoor: string | null};
 type StoredCertificate = Stored & {
   communeCode: string;
   addressKey: string;
@@ -35,6 +35,10 @@ const CERTIFICATE = `json_object(
   'id', number, 'energyClass', energy_class, 'ghgClass', ghg_class,
   'issuedAt', issued_at, 'dwellingType', dwelling_type, 'livingAreaM2', living_area)`;
 
+/** A corner plot has several addresses, and the row gives its certificate's. */
+const CERTIFICATE_AND_DOOR = `json_array(${CERTIFICATE},
+  (SELECT street FROM addresses WHERE addresses.ban_id = certificates.ban_id))`;
+
 const rowsOf = (table: string) => `
   json_each(:ids) CROSS JOIN ${table} ON ${table}.id = value
   CROSS JOIN (SELECT id AS first_id, code, name FROM municipalities)
@@ -42,12 +46,15 @@ const rowsOf = (table: string) => `
 
 const toPlotRow = (row: StoredPlot): PlotRow => {
   const cadastralRef = refOfPlotId(row.id);
+  const [certificate = null, door] = row.certificateAndDoor
+    ? JSON.parse(row.certificateAndDoor)
+    : [];
   return {
     status: 'resolved',
     cadastralRef,
     communeCode: splitRef(cadastralRef).communeCode,
     communeName: row.communeName,
-    address: row.address,
+    address: door ?? row.address,
     distanceM: row.distanceM,
     centroid: {lat: row.lat, lon: row.lon},
     geometry: decodeOutline(row.outline),
@@ -56,7 +63,7 @@ const toPlotRow = (row: StoredPlot): PlotRow => {
     builtAreaM2: row.builtAreaM2,
     poolCount: row.poolCount,
     zoneType: row.zoneType,
-    certificate: row.certificate && JSON.parse(row.certificate),
+    certificate,
   };
 };
 
@@ -82,7 +89,7 @@ export const readRows = (db: Db, job: SearchJob, matches: Match[]) => {
        (SELECT main_zone_type FROM plot_zones WHERE plot_id = plots.id) AS zoneType,
        (SELECT street FROM addresses WHERE addresses.id =
          (SELECT min(address_id) FROM plot_addresses WHERE plot_id = plots.id)) AS address,
-       (${ofNewestMatch(CERTIFICATE, 'plots.id', job.filters)}) AS certificate
+       (${ofNewestMatch(CERTIFICATE_AND_DOOR, 'plots.id', job.filters)}) AS certificateAndDoor
      FROM ${rowsOf('plots')}`,
   );
   const certificates = read<StoredCertificate>(

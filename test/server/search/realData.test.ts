@@ -47,6 +47,17 @@ describe('searches on real data', needsRealData, () => {
     );
   });
 
+  test('a corner plot’s row gives the address of its certificate', async () => {
+    const {items} = await searchToTheEnd(
+      stack,
+      inMunicipalities(['75118'], {energyMin: 'D'}),
+    );
+    assert.equal(
+      items.find(row => row.cadastralRef === '75118000AD0006')?.address,
+      '162 Boulevard Ney',
+    );
+  });
+
   test('certificates whose plots are not on the plan stay listed, as unresolved', async () => {
     const {items} = await searchToTheEnd(
       stack,

@@ -59,7 +59,10 @@ describe('the rules of a search', () => {
       minutes: 0,
       origin: null,
     };
-    assert.equal((await searchToTheEnd(stack, request)).count, 50);
+    for (const sent of [filters, undefined]) {
+      const answer = await searchToTheEnd(stack, {...request, filters: sent});
+      assert.equal(answer.count, 50);
+    }
   });
 
   test('bad input is refused, naming its field', async () => {
