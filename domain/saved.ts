@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {cadastralRefSchema} from './cadastralRef';
 import {MAX_NOTE_LENGTH, MAX_SEARCH_NAME_LENGTH} from './limits';
-import {searchRequestSchema} from './search';
+import {searchRequestSchema, type SearchRequest} from './search';
 import {instantSchema} from './wire';
 
 export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH);
@@ -21,7 +21,13 @@ export const newSavedPlotSchema = z.object({
 });
 export type NewSavedPlot = z.infer<typeof newSavedPlotSchema>;
 
-export const savedPlotSchema = newSavedPlotSchema.required().extend(OWNED);
+/** What is already saved is not judged again, so that it outlives a tighter rule. */
+export const savedPlotSchema = z.object({
+  ...OWNED,
+  plotRef: z.string(),
+  note: z.string(),
+  savedAt: instantSchema,
+});
 export type SavedPlot = z.infer<typeof savedPlotSchema>;
 
 export const newSavedSearchSchema = searchRequestSchema.safeExtend({
@@ -31,8 +37,18 @@ export const newSavedSearchSchema = searchRequestSchema.safeExtend({
 });
 export type NewSavedSearch = z.infer<typeof newSavedSearchSchema>;
 
-export const savedSearchSchema = newSavedSearchSchema.safeExtend({
+/** Likewise: a search's fields, without its rules. */
+export const savedSearchSchema = z.object({
+  ...searchRequestSchema.shape,
   ...OWNED,
+  // Another of the user's phones may run a later release, with more filters.
+  filters: searchRequestSchema.shape.filters.unwrap().loose(),
+  name: z.string(),
   createdAt: instantSchema,
 });
 export type SavedSearch = z.infer<typeof savedSearchSchema>;
+
+export const requestOf = (saved: SavedSearch) =>
+  Object.fromEntries(
+    Object.entries(saved).filter(([key]) => key in searchRequestSchema.shape),
+  ) as SearchRequest;

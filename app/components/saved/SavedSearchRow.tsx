@@ -1,5 +1,4 @@
-import type {SavedSearch} from '@lopin/domain/saved';
-import {searchRequestSchema} from '@lopin/domain/search';
+import {requestOf, type SavedSearch} from '@lopin/domain/saved';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -28,7 +27,7 @@ const SavedSearchRow = ({item}: Props) => {
   const {icon, area, filters} = describe(item);
   const isOffline = !!blockedReason;
 
-  const handleRun = () => run(searchRequestSchema.parse(item), item.name);
+  const handleRun = () => run(requestOf(item), item.name);
   const handleDelete = async () => {
     setIsEditing(false);
     if (await attempt(deleteSearch(item.id))) {
