@@ -5,6 +5,7 @@ import type {Plot} from '@lopin/domain/plot';
 import {toDay} from '@lopin/domain/wire';
 import {LRUCache} from 'lru-cache';
 import type {Clock} from '../runtime';
+import {createProviderQueue} from '../sources/providerQueue';
 import {MAX_NEAREST_M} from './linking';
 import type {Loading} from './loading';
 import type {StoredPart} from './parts';
@@ -21,6 +22,13 @@ const PATIENCE_MS = 1000;
 /** A certificate keeps the point that its address had when it was issued. */
 const ADDRESS_DRIFT_M = 50;
 const INTERIM_ANSWERS = {max: 500, ttl: 10 * 60_000};
+/** At two calls a plot, half of the loader's limit: the rest is for the loads that everyone waits for. */
+const INTERIM_TURNS = {
+  source: 'certificates',
+  limit: {calls: 45, perMs: 60_000},
+  concurrency: 2,
+  maxQueued: 20,
+} as const;
 
 /** The provider's points are wrong overseas, where asking around one finds nothing. */
 const canAskAround = ({communeCode}: Plot) => !/^9[78]/.test(communeCode);
@@ -57,7 +65,6 @@ export const createEnergyLookup = (
   const interim = new LRUCache<string, Energy, Plot>({
     ...INTERIM_ANSWERS,
     fetchMethod: async (plotRef, _stale, {context: plot}) => {
-      await whenReady(plot.communeCode, 'addresses');
       const radiusM =
         reachM(reader.plot(plotRef) ?? plot) + MAX_NEAREST_M + ADDRESS_DRIFT_M;
       const answer = await loader.run(
@@ -74,6 +81,16 @@ export const createEnergyLookup = (
     },
   });
 
+  const turns = createProviderQueue(INTERIM_TURNS);
+  const fromAround = async (plot: Plot, signal: AbortSignal) => {
+    await whenReady(plot.communeCode, 'addresses');
+    await sleep(PATIENCE_MS, null, {signal});
+    return turns.add(
+      () => interim.forceFetch(plot.cadastralRef, {context: plot}),
+      {signal},
+    );
+  };
+
   return async (plot: Plot): Promise<Energy> => {
     const whole = fromAtlas(plot);
     if (
@@ -85,9 +102,7 @@ export const createEnergyLookup = (
     const settled = new AbortController();
     const around =
       interim.get(plot.cadastralRef) ??
-      sleep(PATIENCE_MS, null, {signal: settled.signal})
-        .then(() => interim.forceFetch(plot.cadastralRef, {context: plot}))
-        .catch(() => whole);
+      fromAround(plot, settled.signal).catch(() => whole);
     return Promise.race([whole, around]).finally(() => settled.abort());
   };
 };

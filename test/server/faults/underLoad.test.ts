@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {setMaxListeners} from 'node:events';
 import {after, test} from 'node:test';
-import {box, TOWN} from '../../support/dataFolder';
+import {box, refOf, TOWN} from '../../support/dataFolder';
 import {eventually, startTestStack} from '../../support/stack';
 import {serve} from '../atlas/support';
 
@@ -126,4 +126,25 @@ test('requests and the loader together leave a command its part of ADEME’s 600
     const firstAllowed = start + Math.floor(rank / perMinute) * 60_000;
     assert.ok(at >= firstAllowed, `call ${rank}`);
   });
+});
+
+test('a crowd of sheets does not spend the calls that their municipality’s load needs', async t => {
+  const plots = Array.from({length: 100}, (_, n) => ({
+    outline: box(5 * n, 0, 5),
+  }));
+  const server = await serve(t, [{plots}]);
+  server.faults.add({
+    source: 'certificates',
+    kind: 'slow',
+    matching: 'code_insee_ban_eq',
+    delayMs: 600_000,
+  });
+  await server.atlas.ensure(TOWN, ['plots'], 'tap');
+  const answers = plots.map((_, n) =>
+    server.atlas.energyOf(server.atlas.plot(refOf(n + 1))!),
+  );
+  await Promise.race(answers);
+  server.faults.clear();
+  await Promise.all(answers);
+  assert.ok(server.callsFor(/geo_distance/) <= 90);
 });
