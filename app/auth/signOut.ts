@@ -5,7 +5,7 @@ import {api} from '../services/api/api';
 /** Leaves nothing of the user on the phone. */
 export const signOut =
   (): AppThunk =>
-  (dispatch, getState, {session}) => {
+  (dispatch, getState, {device, session}) => {
     const isOnline = getState().api.config.online;
     // An answer still on its way would put the user's data back.
     [
@@ -13,6 +13,7 @@ export const signOut =
       ...dispatch(api.util.getRunningMutationsThunk()),
     ].forEach(request => request.abort());
     session.end();
+    device.sharing.forgetFiles().catch(console.warn);
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
     // The reset forgets that too.

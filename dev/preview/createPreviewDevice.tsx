@@ -59,6 +59,8 @@ const sharing: Sharing = {
     await navigator.clipboard.writeText(text);
     showToast('The preview has no share sheet: the text is on the clipboard.');
   },
+  // The browser downloads a file, and keeps no other copy.
+  forgetFiles: async () => {},
   shareFile: async ({name, mimeType, bytes}) => {
     const file = new Blob([new Uint8Array(bytes)], {type: mimeType});
     Object.assign(document.createElement('a'), {

@@ -1,5 +1,6 @@
 import axios, {AxiosError} from 'axios';
 import {openSession} from '../../app/auth/session';
+import {memoryStorage} from '../support/memoryStorage';
 
 const NOW_S = 1_900_000_000;
 const REFUSED = {
@@ -23,11 +24,7 @@ const signedInWith = async (
   const keychain = new Map<string, string>();
   const device: any = {
     clock: {now: () => new Date(NOW_S * 1000)},
-    secureStorage: {
-      get: async (key: string) => keychain.get(key) ?? null,
-      set: async (key: string, value: string) => keychain.set(key, value),
-      remove: async (key: string) => keychain.delete(key),
-    },
+    secureStorage: memoryStorage(keychain),
   };
   const refresh = jest.fn(answerRefresh);
   const answer = ({url, headers: {Authorization: bearer}}: any) => {

@@ -8,6 +8,7 @@ import {
   sheetCacheOf,
 } from '../../app/services/storage/sheetCache';
 import {syncSheetCache} from '../../app/services/storage/sheetCacheSync';
+import {memoryStorage} from '../support/memoryStorage';
 import {
   aGeohazardReport,
   aPlot,
@@ -27,17 +28,7 @@ const aPhone = (
   saved: string[] = [],
   refusals: Record<string, number[]> = {},
 ) => {
-  const disk = new Map<string, string>();
-  const storage = {
-    get: async (key: string) => disk.get(key) ?? null,
-    set: async (key: string, value: string) => {
-      disk.set(key, value);
-    },
-    remove: async (key: string) => {
-      disk.delete(key);
-    },
-    keys: async () => [...disk.keys()],
-  };
+  const storage = memoryStorage();
   const steps: string[] = [];
   const clock = {
     now: () => NOW,
@@ -56,14 +47,18 @@ const aPhone = (
     }
     return {data: sheetOf(ref)};
   };
-  const store = createStore({device: {storage, clock}, http: {get}} as any, {
-    saved: {plots: saved.map(plotRef => ({plotRef}) as any), searches: []},
-  });
+  const sharing = {forgetFiles: async () => {}};
+  const store = createStore(
+    {device: {storage, clock, sharing}, http: {get}} as any,
+    {
+      saved: {plots: saved.map(plotRef => ({plotRef}) as any), searches: []},
+    },
+  );
   const cache = sheetCacheOf(storage);
   const settled = new Map();
 
   return {
-    disk,
+    disk: storage.disk,
     store,
     cache,
     steps,

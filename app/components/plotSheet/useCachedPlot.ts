@@ -15,7 +15,7 @@ export const useCachedPlot = (cadastralRef: string): Plot | null => {
         setPlot(sheet.plot);
       }
     };
-    cache.read(cadastralRef).then(kept => show(kept?.sheet), console.warn);
+    cache.read(cadastralRef).then(kept => show(kept?.sheet));
     return cache.onStored(show);
   }, [cache, cadastralRef]);
 

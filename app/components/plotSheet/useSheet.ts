@@ -50,7 +50,6 @@ export const useSheet = (cadastralRef: string, knownPlot?: Plot) => {
 
     sheetCacheOf(storage)
       .read(cadastralRef)
-      .catch(() => null)
       .then(copy => {
         if (copy && !visit.signal.aborted) {
           remember(copy.sheet.plot);

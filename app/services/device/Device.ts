@@ -36,9 +36,11 @@ export type Clock = {
 
 export type SharedFile = {name: string; mimeType: string; bytes: Uint8Array};
 
-/** Each call resolves when its sheet closes, also when the user cancels. */
+/** A share resolves when its sheet closes, also when the user cancels. */
 export type Sharing = {
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Removes the copies that sharing files has left on the phone. */
+  forgetFiles: () => Promise<void>;
   shareText: (text: string) => Promise<void>;
   copyText: (text: string) => Promise<void>;
 };

@@ -19,7 +19,7 @@ const MIGRATIONS = {
   tokens: [],
 } satisfies Record<string, Migration[]>;
 
-export type RecordName = keyof typeof MIGRATIONS;
+type RecordName = keyof typeof MIGRATIONS;
 
 export const recordKey = (name: RecordName, id = '') => `lopin/${name}/${id}`;
 
@@ -28,9 +28,9 @@ export const storedRecord = <Value>(
   name: RecordName,
   schema: z.ZodType<Value>,
   id?: string,
+  steps: Migration[] = MIGRATIONS[name],
 ) => {
   const key = recordKey(name, id);
-  const steps: Migration[] = MIGRATIONS[name];
 
   const decode = (text: string): Value => {
     const {version, value} = JSON.parse(text);
@@ -40,13 +40,13 @@ export const storedRecord = <Value>(
   };
 
   return {
-    /** Null when there is none. A corrupt record is dropped. */
+    /** Null when there is none or the phone cannot read it. A corrupt record is dropped. */
     read: async (): Promise<Value | null> => {
-      const text = await store.get(key);
+      const text = await store.get(key).catch(() => null);
       try {
         return text === null ? null : decode(text);
       } catch {
-        await store.remove(key);
+        await store.remove(key).catch(console.warn);
         return null;
       }
     },

@@ -67,10 +67,11 @@ export const sheetCacheOf = weakMapMemoize((storage: Storage) => {
   };
 });
 
-/** Forgets the history and every stored sheet. Saved plots are then fetched again. */
+/** Forgets the history, sheets and reports. Saved plots are then fetched again. */
 export const clearSheetCache =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {device}) => {
     await sheetCacheOf(device.storage).keepOnly([]);
     dispatch(recentCleared());
+    await device.sharing.forgetFiles();
   };

@@ -69,15 +69,27 @@ test('a file is shared from the cache under a plain name, and cancelling is no e
     bytes: Uint8Array.of(37, 255),
   });
   expect(files.writeFile).toHaveBeenCalledWith(
-    '/cache/..__t__1.pdf',
+    '/cache/shared/..__t__1.pdf',
     'Jf8=',
     'base64',
   );
   expect(share.open).toHaveBeenCalledWith({
-    url: 'file:///cache/..__t__1.pdf',
+    url: 'file:///cache/shared/..__t__1.pdf',
     type: 'application/pdf',
     failOnCancel: false,
   });
+});
+
+test('forgetting shared files removes their folder, if there is one', async () => {
+  const files = {dirs: {CacheDir: '/cache'}, unlink: jest.fn()};
+  for (const isThere of [false, true]) {
+    await createSharing(
+      {},
+      {...files, exists: async () => isThere},
+      {},
+    ).forgetFiles();
+  }
+  expect(files.unlink.mock.calls).toEqual([['/cache/shared']]);
 });
 
 test('a slow write does not land after a later one, nor does a failed one block it', async () => {

@@ -6,20 +6,27 @@ import type {Sharing} from '../Device';
 const toBase64 = (bytes: Uint8Array) =>
   btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
 
+// Android's file provider serves the cache folder only.
+const folderIn = ({dirs}: typeof BlobUtil.fs) => `${dirs.CacheDir}/shared`;
+
 export const createSharing = (
   share: typeof Share,
   files: typeof BlobUtil.fs,
   clipboard: typeof Clipboard,
 ): Sharing => ({
   shareFile: async ({name, mimeType, bytes}) => {
-    // Android's file provider serves the cache folder only.
-    const path = `${files.dirs.CacheDir}/${name.replace(/[^\w.-]/g, '_')}`;
+    const path = `${folderIn(files)}/${name.replace(/[^\w.-]/g, '_')}`;
     await files.writeFile(path, toBase64(bytes), 'base64');
     await share.open({
       url: `file://${path}`,
       type: mimeType,
       failOnCancel: false,
     });
+  },
+  forgetFiles: async () => {
+    if (await files.exists(folderIn(files))) {
+      await files.unlink(folderIn(files));
+    }
   },
   shareText: async message => {
     await share.open({message, failOnCancel: false});
