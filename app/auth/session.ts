@@ -28,9 +28,10 @@ export const openSession = async (
   onExpired: () => void,
 ) => {
   const record = storedRecord(secureStorage, 'tokens', tokensSchema);
-  // Android's keystore can lose its key, which must not keep the app from starting.
-  let tokens = await record.read().catch(() => null);
+  let tokens = await record.read();
   let refreshing: Promise<void> | null = null;
+  // To a clock that is ahead every token looks expired; the server's 401 then decides.
+  let isClockAhead = false;
 
   const setTokens = (next: Tokens | null) => {
     tokens = next;
@@ -47,6 +48,7 @@ export const openSession = async (
       );
     // The user may have signed out meanwhile.
     if (tokens === old) {
+      isClockAhead = renewed !== null && hasExpired(renewed);
       await setTokens(renewed);
       if (!renewed) {
         onExpired();
@@ -68,7 +70,7 @@ export const openSession = async (
     if (request.isAnonymous) {
       return request;
     }
-    if (tokens && !request.isRetry && hasExpired(tokens)) {
+    if (tokens && !request.isRetry && !isClockAhead && hasExpired(tokens)) {
       await refresh(tokens);
     }
     request.headers.Authorization = tokens && bearerOf(tokens);

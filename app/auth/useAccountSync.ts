@@ -6,13 +6,13 @@ import {accountApi} from '../services/api/accountApi';
 import {api} from '../services/api/api';
 import {savedApi} from '../services/api/savedApi';
 import {useDevice} from '../services/device/useDevice';
+import {useRunningUntil} from './useIsPro';
 import {useUser, useWhileSignedIn} from './useUser';
 
 const useEntitlementSync = (user: User | null) => {
   const dispatch = useAppDispatch();
-  const {clock} = useDevice();
-  const proUntil = user?.proUntil;
-  const ends = [proUntil, user?.passUntil].join();
+  const hasLapsed = useRunningUntil('proUntil') === null && !!user?.proUntil;
+  const ends = [user?.proUntil, user?.passUntil].join();
   const knownEnds = useRef(ends);
 
   useEffect(() => {
@@ -24,12 +24,10 @@ const useEntitlementSync = (user: User | null) => {
 
   // By the end of a month, the store has usually told the server of the next.
   useEffect(() => {
-    if (proUntil) {
-      return clock.at(new Date(proUntil), () =>
-        dispatch(api.util.invalidateTags(['Me'])),
-      );
+    if (hasLapsed) {
+      dispatch(api.util.invalidateTags(['Me']));
     }
-  }, [clock, dispatch, proUntil]);
+  }, [dispatch, hasLapsed]);
 };
 
 const useConsentSync = (user: User | null) => {

@@ -1,12 +1,17 @@
 import {runsAt} from '@lopin/domain/entitlement';
+import {addMilliseconds} from 'date-fns/addMilliseconds';
 import {useCallback, useSyncExternalStore} from 'react';
 import {useAppSelector} from '../redux/hooks';
 import {useDevice} from '../services/device/useDevice';
 
-/** The end of the subscription or of the pass while it runs, and null from then on. */
+/** The end of the subscription or pass, on the phone's clock. Null once it is over. */
 export const useRunningUntil = (name: 'proUntil' | 'passUntil') => {
   const {clock} = useDevice();
-  const until = useAppSelector(state => state.account.user?.[name] ?? null);
+  const until = useAppSelector(({account: {user, clockLeadMs}}) =>
+    user?.[name]
+      ? addMilliseconds(user[name], clockLeadMs).toISOString()
+      : null,
+  );
   const subscribe = useCallback(
     (onEnd: () => void) =>
       until ? clock.at(new Date(until), onEnd) : () => {},

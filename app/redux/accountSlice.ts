@@ -2,17 +2,35 @@ import {userSchema, type User} from '@lopin/domain/account';
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {z} from 'zod';
 import {accountApi} from '../services/api/accountApi';
+import type {ClockLead} from '../services/api/api';
 import {signedOut} from './events';
 
 /** The user as the server last described them, so that Pro is known offline. */
-export const accountStateSchema = z.object({user: userSchema.nullable()});
+export const accountStateSchema = z.object({
+  user: userSchema.nullable(),
+  /** The phone's clock minus the server's: a wrong clock must not shorten a pass. */
+  clockLeadMs: z.number(),
+});
 type AccountState = z.infer<typeof accountStateSchema>;
 
-const guest = (): AccountState => ({user: null});
+const CLOCK_TOLERANCE_MS = 60_000;
 
-// An answer that arrives after signing out must sign nobody back in.
-const updated = (state: AccountState, user: User) =>
-  state.user?.id === user.id ? {user} : state;
+const guest = (): AccountState => ({user: null, clockLeadMs: 0});
+
+const update = (state: AccountState, user: User, queryMeta: unknown) => {
+  // An answer that arrives after signing out must sign nobody back in.
+  if (state.user?.id !== user.id) {
+    return;
+  }
+  state.user = user;
+  const {minMs, maxMs} = queryMeta as ClockLead;
+  if (
+    state.clockLeadMs < minMs - CLOCK_TOLERANCE_MS ||
+    state.clockLeadMs > maxMs + CLOCK_TOLERANCE_MS
+  ) {
+    state.clockLeadMs = minMs;
+  }
+};
 
 const {me, recordConsent, verifyPurchase} = accountApi.endpoints;
 
@@ -20,17 +38,19 @@ export const accountSlice = createSlice({
   name: 'account',
   initialState: guest,
   reducers: {
-    signedIn: (_state, {payload}: PayloadAction<User>) => ({user: payload}),
+    signedIn: (state, {payload}: PayloadAction<User>) => {
+      state.user = payload;
+    },
   },
   extraReducers: builder =>
     builder
       .addCase(signedOut, guest)
       .addMatcher(
         isAnyOf(me.matchFulfilled, recordConsent.matchFulfilled),
-        (state, {payload}) => updated(state, payload),
+        (state, {payload, meta}) => update(state, payload, meta.baseQueryMeta),
       )
-      .addMatcher(verifyPurchase.matchFulfilled, (state, {payload}) =>
-        updated(state, payload.user),
+      .addMatcher(verifyPurchase.matchFulfilled, (state, {payload, meta}) =>
+        update(state, payload.user, meta.baseQueryMeta),
       ),
   selectors: {selectUser: state => state.user},
 });

@@ -12,7 +12,13 @@ const TIMEOUT_MS = 40_000;
 
 /** The store as the last launch left it, over the app's one HTTP client. */
 export const openStore = async (device: Device) => {
-  const http = axios.create({baseURL: device.apiUrl, timeout: TIMEOUT_MS});
+  const http = axios.create({
+    baseURL: device.apiUrl,
+    timeout: TIMEOUT_MS,
+    // A proxy's page must fail, rather than be stored as the server's answer.
+    responseType: 'json',
+    transitional: {silentJSONParsing: false},
+  });
   const [session, slices] = await Promise.all([
     openSession(device, http, () => {
       store.dispatch(signOut());

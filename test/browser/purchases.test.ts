@@ -124,6 +124,46 @@ describe('Pro and the pass', () => {
     await eventually(async () => assert.ok((await orders())[0].isFinished));
   });
 
+  test('a payment that is not yet recorded is not made again, unless its receipt is bad', async () => {
+    const phone = await signedInOnSheet();
+    const before = (await orders()).length;
+    const paymentsAfterBuying = async () => {
+      await unlockButton(phone).click();
+      await buyPass(phone);
+      await phone.button('Activate my purchase').waitFor();
+      await phone.button('Close').click();
+      return (await orders()).length - before;
+    };
+    await phone.page.route('**/purchases/verify', route => route.abort());
+    assert.equal(await paymentsAfterBuying(), 1);
+    assert.equal(await paymentsAfterBuying(), 1);
+
+    const json = {error: {code: 'bad_receipt', message: ''}};
+    await phone.page.route('**/purchases/verify', route =>
+      route.fulfill({status: 400, json}),
+    );
+    assert.equal(await paymentsAfterBuying(), 2);
+  });
+
+  test('a phone whose clock is two days ahead gets its 24 hours, on one refresh', async () => {
+    const {stack} = preview;
+    const phone = await signedInOnSheet();
+    const setHoursAhead = (hours: number) =>
+      phone.send({
+        type: 'clock',
+        clockLeadMs: stack.clock.leadMs() + hours * 3_600_000,
+      });
+    const asked: string[] = [];
+    phone.page.on('request', request => asked.push(request.url()));
+    await setHoursAhead(48);
+    await unlockButton(phone).click();
+    await buyPass(phone);
+    await proLine(phone).waitFor();
+    assert.equal(asked.filter(url => url.endsWith('/refresh')).length, 1);
+    await setHoursAhead(72.1);
+    await unlockButton(phone).waitFor();
+  });
+
   test('a guest whose account already has Pro is not charged', async () => {
     const email = newEmail();
     await preview.stack.signInWithPass(email);

@@ -4,8 +4,17 @@ import {accountApi} from '../../services/api/accountApi';
 import {failureCode} from '../../services/api/failure';
 import type {StorePurchase} from '../../services/device/Billing';
 
-/** `taken` belongs to another account; `unrecorded` is paid, and will be sent again. */
-type Delivery = Purchase['status'] | 'taken' | 'unrecorded';
+/**
+ * `taken` belongs to another account. `unrecorded` got no verdict and `rejected` a bad
+ * one; both will be sent again.
+ */
+export type Delivery = Purchase['status'] | 'taken' | 'unrecorded' | 'rejected';
+
+const REFUSALS: Record<string, Delivery> = {
+  purchase_taken: 'taken',
+  bad_receipt: 'rejected',
+};
+const LEFT_OPEN: Delivery[] = ['unrecorded', 'rejected', 'pending'];
 
 /** Sends receipts to the server, and finishes at the store only what it has recorded. */
 export const deliverPurchases =
@@ -18,8 +27,9 @@ export const deliverPurchases =
       );
       const delivery =
         data?.purchase.status ??
-        (failureCode(error) === 'purchase_taken' ? 'taken' : 'unrecorded');
-      if (delivery !== 'unrecorded' && delivery !== 'pending') {
+        REFUSALS[failureCode(error) ?? ''] ??
+        'unrecorded';
+      if (!LEFT_OPEN.includes(delivery)) {
         // If this fails, the store offers it again and the server knows it already.
         await device.billing.finish(purchase).catch(() => {});
       }

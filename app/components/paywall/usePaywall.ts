@@ -13,13 +13,17 @@ import type {RootState} from '../../redux/store';
 import type {StorePurchase} from '../../services/device/Billing';
 import {useDevice} from '../../services/device/useDevice';
 import {showToast} from '../../ui/Toasts';
-import {deliverPurchases} from './deliverPurchases';
+import {deliverPurchases, type Delivery} from './deliverPurchases';
 
 /** Of several receipts' outcomes, the first of these is the one to tell. */
 const TOLD_FIRST = ['unrecorded', 'active', 'pending', 'taken'] as const;
 
 export type Notice = (typeof TOLD_FIRST)[number] | 'nothing' | 'storeDown';
 type Outcome = Notice | 'refused' | 'timeout' | 'cancelled';
+
+const noticeOf = (deliveries: Delivery[]): Notice =>
+  TOLD_FIRST.find(told => deliveries.includes(told)) ??
+  (deliveries.includes('rejected') ? 'unrecorded' : 'nothing');
 
 /** True once Pro starts or lasts longer: by a purchase, a late confirmation or a sign-in. */
 const useHasGainedPro = () => {
@@ -49,11 +53,12 @@ export const usePaywall = () => {
     }
   }, [farewell, t]);
 
-  const deliver = async (purchases: StorePurchase[]): Promise<Notice> => {
+  const send = (purchases: StorePurchase[]) => {
     lastSent.current = purchases;
-    const deliveries = await dispatch(deliverPurchases(purchases));
-    return TOLD_FIRST.find(told => deliveries.includes(told)) ?? 'nothing';
+    return dispatch(deliverPurchases(purchases));
   };
+  const deliver = (purchases: StorePurchase[]) =>
+    send(purchases).then(noticeOf);
 
   const onceSignedIn = async (act: (userId: string) => Promise<Outcome>) => {
     await requireSignIn('purchase');
@@ -80,8 +85,9 @@ export const usePaywall = () => {
     buy: (product: Product) =>
       onceSignedIn(async userId => {
         // A payment from an earlier visit may be waiting, and must not be made twice.
-        if ((await billing.unfinished().then(deliver)) === 'active') {
-          return 'active';
+        const earlier = await billing.unfinished().then(send);
+        if (earlier.includes('active') || earlier.includes('unrecorded')) {
+          return noticeOf(earlier);
         }
         const result = await billing.purchase(product, userId);
         if (result.status === 'active') {

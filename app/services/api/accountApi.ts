@@ -32,6 +32,8 @@ export const accountApi = api.injectEndpoints({
     }),
     verifyPurchase: build.mutation<Verification, Receipt>({
       query: data => ({method: 'POST', url: '/purchases/verify', data}),
+      // Leaving the store's sheet asks for the user too, and that older answer may come last.
+      invalidatesTags: ['Me'],
     }),
   }),
 });

@@ -3,13 +3,28 @@ import type {AxiosRequestConfig} from 'axios';
 import type {ThunkServices} from '../../redux/store';
 import {toFailure, type ApiFailure} from './failure';
 
-const overAxios: BaseQueryFn<AxiosRequestConfig, unknown, ApiFailure> = async (
-  request,
-  {extra, signal},
-) => {
+/** How far the phone's clock may be ahead of the server's, judging by one answer. */
+export type ClockLead = {minMs: number; maxMs: number};
+
+const overAxios: BaseQueryFn<
+  AxiosRequestConfig,
+  unknown,
+  ApiFailure,
+  object,
+  ClockLead
+> = async (request, {extra, signal}) => {
+  const {
+    http,
+    device: {clock},
+  } = extra as ThunkServices;
+  const sentAt = +clock.now();
   try {
-    const {data} = await (extra as ThunkServices).http({...request, signal});
-    return {data};
+    const {data, headers} = await http({...request, signal});
+    const servedAt = Date.parse(headers.date);
+    return {
+      data,
+      meta: {minMs: sentAt - servedAt, maxMs: +clock.now() - servedAt},
+    };
   } catch (error) {
     return {error: toFailure(error)};
   }
