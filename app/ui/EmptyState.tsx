@@ -3,16 +3,27 @@ import {colors, radius, space} from '../styles/tokens';
 import type {Action} from './Banner';
 import Button from './Button';
 import Icon, {type IconName} from './Icon';
+import Spinner from './Spinner';
 import Text from './Text';
 
-type Props = {icon: IconName; title: string; message?: string; action?: Action};
+type Props = {
+  /** Without one, a spinner shows that something is on its way. */
+  icon?: IconName;
+  title: string;
+  message?: string;
+  action?: Action;
+};
 
 /** Fills a screen or a list that has nothing to show, and says what to do next. */
 const EmptyState = ({icon, title, message, action}: Props) => (
-  <View style={styles.state}>
-    <View style={styles.disc}>
-      <Icon name={icon} size={32} color="accent" />
-    </View>
+  <View role="status" style={styles.state}>
+    {icon ? (
+      <View style={styles.disc}>
+        <Icon name={icon} size={32} color="accent" />
+      </View>
+    ) : (
+      <Spinner size="large" />
+    )}
     <Text variant="heading" style={styles.centred}>
       {title}
     </Text>
@@ -31,7 +42,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.xl,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xl,
   },
   disc: {
     padding: 20,

@@ -14,7 +14,6 @@ import type {FieldName} from './factsDraft';
 import FactsForm from './FactsForm';
 import FormIntro from './FormIntro';
 import LeaveGuard from './LeaveGuard';
-import Locating from './Locating';
 import {useShareIntake} from './useShareIntake';
 
 const ShareIntakeScreen = ({route}: ScreenProps<'ShareIntake'>) => {
@@ -83,9 +82,14 @@ const ShareIntakeScreen = ({route}: ScreenProps<'ShareIntake'>) => {
   }
 
   return (
-    <Screen title={t('title')} footer={manualSearch}>
+    <Screen title={t('title')} scrolls={!answer} footer={manualSearch}>
       {answer && <Candidates answer={answer} onRefine={intake.refine} />}
-      {!answer && !failure && <Locating isLoadingTown={intake.isLoadingTown} />}
+      {!answer && !failure && (
+        <EmptyState
+          title={t('locating')}
+          message={t(intake.isLoadingTown ? 'loadingTown' : 'comparing')}
+        />
+      )}
       {!answer && failure && (
         <EmptyState
           icon="cloud-off-outline"

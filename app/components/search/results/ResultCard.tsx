@@ -1,5 +1,5 @@
 import type {SearchRow} from '@lopin/domain/searchAnswer';
-import {joined} from '@lopin/domain/wording/parts';
+import {joined, present} from '@lopin/domain/wording/parts';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../i18n/useLanguage';
@@ -24,7 +24,10 @@ const ResultCard = ({row}: Props) => {
   const home =
     certificate &&
     joined(
-      certificate.dwellingType && t(`dwellings.${certificate.dwellingType}`),
+      present(
+        certificate.dwellingType && t(`dwellings.${certificate.dwellingType}`),
+        certificate.livingAreaM2 && format.area(certificate.livingAreaM2),
+      ).join(', '),
       t('row.rated', {date: unbroken(format.shortDate(certificate.issuedAt))}),
     );
   const ratings = certificate && (
@@ -70,13 +73,18 @@ const ResultCard = ({row}: Props) => {
       testID="result"
       outline={row.geometry}
       title={row.address ?? cadastralRef}
-      lines={[place, row.address && cadastralRef, home]}
+      lines={[
+        place,
+        joined(row.address && cadastralRef, format.area(row.areaM2)),
+        home,
+      ]}
       badges={
-        <>
-          <Badge label={format.area(row.areaM2)} />
-          {ratings}
-          {row.poolCount > 0 && <Badge tone="info" label={t('row.pool')} />}
-        </>
+        (certificate || row.poolCount > 0) && (
+          <>
+            {ratings}
+            {row.poolCount > 0 && <Badge tone="info" label={t('row.pool')} />}
+          </>
+        )
       }
       onPress={() => navigation.navigate('PlotSheet', {cadastralRef})}
     />
