@@ -156,15 +156,18 @@ describe('accounts and saved items', () => {
     });
   });
 
-  test('a typed note is lost neither to a failure nor to a stray tap', async () => {
+  test('a typed note is not lost to a failure, a stray tap or a deletion elsewhere', async () => {
     const {phone, user} = await phoneWithSaved('house');
-    await phone.page.route('**/saved/plots/*', route => route.abort(), {
-      times: 1,
-    });
+    await phone.page.route('**/saved/plots', route =>
+      route.request().method() === 'GET' ? route.continue() : route.abort(),
+    );
     await phone.button(/Edit the note/).click();
     await phone.field('Note').fill('Visit on Saturday');
     await phone.button('Save the note').click();
     await phone.text('Lopin cannot be reached').waitFor();
+    await phone.page.unrouteAll();
+    const [{id}] = (await user.read('/saved/plots')).items;
+    await user.call('DELETE', `/saved/plots/${id}`);
     await phone.button('Close').click();
     await phone.text('Keep your changes?').waitFor();
     await phone.button('Save the note').click();

@@ -37,10 +37,12 @@ export const useSavedPlot = (plotRef: string) => {
     isSaved: !!saved,
     note: saved?.note ?? '',
     toggle,
-    // Should another phone delete the plot meanwhile, the typed note brings it back.
+    // Saving again keeps the typed note even if another phone has deleted the plot.
     saveNote: (note: string) =>
       attempt(
-        saved ? editNote({id: saved.id, note}) : savePlot({plotRef, note}),
+        saved && !note.trim()
+          ? editNote({id: saved.id, note})
+          : savePlot({plotRef, note}),
       ),
   };
 };
