@@ -44,15 +44,15 @@ export default {
       },
       {
         title: 'What reaches others',
-        text: 'Addresses that you type reach the national geocoder (IGN) through our server, with the centre of your map. The risk, noise and planning services receive a plot’s position in the same way. They see our server, not you.\n\nWhen you share a listing, our server may read its page once, and keeps neither page nor link. Our mail provider carries your sign-in codes. Apple or Google draws the base map and street imagery, and so sees the area shown.',
+        text: 'Addresses that you type reach the national geocoder (IGN) through our server, with the centre of your map. The risk, noise, planning, energy and sales services receive a plot’s position in the same way. They see our server, not you.\n\nWhen you share a listing, our server may read its page once, and keeps neither page nor link. The facts that it finds stay in memory for ten minutes, and the address goes to the geocoder. Our mail provider carries your sign-in codes. Apple or Google draws the base map and street imagery, and so sees the area shown.',
       },
       {
         title: 'Your position',
-        text: 'With your permission, it centres the map and can start a search. It is stored only if you save a search that starts from it.',
+        text: 'With your permission, it centres the map and can start a search, which sends it to our server. It is written down only if you save that search.',
       },
       {
         title: 'Your account',
-        text: 'To provide the service, we keep your email address, saved plots, notes, searches, purchases and analytics choice until you delete the account. A session ends after {{idleDays}} days without use. Apple or Google takes payments and receives a random account number; we never see your card.',
+        text: 'To provide the service, we keep your email address, saved plots, notes, searches, purchases and analytics choice until you delete the account. Asking for a sign-in code leaves a fingerprint of your address for a day, to limit abuse. A session ends after {{idleDays}} days without use. Apple or Google takes payments and receives a random account number; we never see your card.',
       },
       {
         title: 'Usage analytics',

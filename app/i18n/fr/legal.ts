@@ -46,15 +46,15 @@ export default {
       },
       {
         title: 'Ce qui parvient à des tiers',
-        text: 'Les adresses que vous saisissez parviennent au géocodeur national (IGN) par notre serveur, avec le centre de votre carte. Les services des risques, du bruit et de l’urbanisme reçoivent de même la position d’une parcelle. Ils voient notre serveur, pas vous.\n\nQuand vous partagez une annonce, notre serveur peut en lire la page une fois, sans garder ni page ni lien. Notre prestataire de messagerie achemine vos codes de connexion. Apple ou Google fournit le fond de carte et les vues de rue, et voit donc la zone affichée.',
+        text: 'Les adresses que vous saisissez parviennent au géocodeur national (IGN) par notre serveur, avec le centre de votre carte. Les services des risques, du bruit, de l’urbanisme, de l’énergie et des ventes reçoivent de même la position d’une parcelle. Ils voient notre serveur, pas vous.\n\nQuand vous partagez une annonce, notre serveur peut en lire la page une fois, sans garder ni page ni lien. Les éléments relevés restent dix minutes en mémoire, et l’adresse est transmise au géocodeur. Notre prestataire de messagerie achemine vos codes de connexion. Apple ou Google fournit le fond de carte et les vues de rue, et voit donc la zone affichée.',
       },
       {
         title: 'Votre position',
-        text: 'Avec votre accord, elle centre la carte et peut servir de départ à une recherche. Elle n’est conservée que si vous enregistrez une recherche qui en part.',
+        text: 'Avec votre accord, elle centre la carte et peut servir de départ à une recherche, qui l’envoie à notre serveur. Elle n’y est écrite que si vous enregistrez cette recherche.',
       },
       {
         title: 'Votre compte',
-        text: 'Pour fournir le service, nous conservons votre adresse e-mail, vos parcelles, notes, recherches, achats et votre choix sur les statistiques jusqu’à la suppression du compte. Une session prend fin après {{idleDays}} jours d’inactivité. Apple ou Google encaisse les paiements et reçoit un numéro de compte aléatoire ; nous ne voyons jamais votre carte.',
+        text: 'Pour fournir le service, nous conservons votre adresse e-mail, vos parcelles, notes, recherches, achats et votre choix sur les statistiques jusqu’à la suppression du compte. Demander un code de connexion laisse une empreinte de votre adresse pendant un jour, pour limiter les abus. Une session prend fin après {{idleDays}} jours d’inactivité. Apple ou Google encaisse les paiements et reçoit un numéro de compte aléatoire ; nous ne voyons jamais votre carte.',
       },
       {
         title: 'Statistiques d’usage',
