@@ -19,7 +19,7 @@ const createFormat = (tag: string, locale: typeof fr, firstDay: string) => {
     });
   const [euros, cents] = [eurosTo(0), eurosTo(2)];
   const dateAs = (pattern: string) => (iso: string) =>
-    format(parseISO(iso), pattern, {locale}).replace(/^1 /, `${firstDay} `);
+    format(parseISO(iso), pattern, {locale}).replace(/^1\b/, firstDay);
   // Hermes's unit style is unreliable on Android, so units are appended.
   const quantity = (value: number, unit: string) =>
     `${decimal.format(value)}${NBSP}${unit}`;
@@ -40,7 +40,7 @@ const createFormat = (tag: string, locale: typeof fr, firstDay: string) => {
         : quantity(metres / 1000, 'km'),
     /** These take a day or an instant, in ISO form. */
     date: dateAs('d MMMM yyyy'),
-    shortDate: dateAs('d MMM yyyy'),
+    shortDate: dateAs(`d${NBSP}MMM${NBSP}yyyy`),
     month: dateAs('MMMM yyyy'),
     dateTime: dateAs('d MMM yyyy, HH:mm'),
   };

@@ -13,8 +13,6 @@ type Props = {row: SearchRow};
 export const keyOfRow = (row: SearchRow) =>
   row.status === 'resolved' ? row.cadastralRef : row.certificate.id;
 
-const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
-
 const ResultCard = ({row}: Props) => {
   const {t} = useTranslation('search');
   const navigation = useAppNavigation();
@@ -28,7 +26,7 @@ const ResultCard = ({row}: Props) => {
         certificate.dwellingType && t(`dwellings.${certificate.dwellingType}`),
         certificate.livingAreaM2 && format.area(certificate.livingAreaM2),
       ).join(', '),
-      t('row.rated', {date: unbroken(format.shortDate(certificate.issuedAt))}),
+      t('row.rated', {date: format.shortDate(certificate.issuedAt)}),
     );
   const ratings = certificate && (
     <>
