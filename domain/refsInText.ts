@@ -1,7 +1,7 @@
 import {toRef, type TypedRef} from './typedRef';
 
 const FULL_REF =
-  /\b((?:\d{2}|2[AB])\d{3})[ -]?(\d{3})[ -]?([0A-Z][A-Z])[ -]?(\d{4})\b/g;
+  /\b((?:\d{2}|2[AB])\d{3})[ -]?(\d{3})[ -]?([0A-Z][A-Z])[ -]?(\d{4})\b/gi;
 
 const NUMBER_LABEL = String.raw`(?:sous les? )?(?:(?:n[°ºo]s?|num[ée]ros?|parcelles?)[ :.]{0,3}){0,2}`;
 const MEASURE = String.raw`[.,]\d| \d{3}\b| ?[€%]| (?:k?m2?|mn|min(?:utes?)?|m[eè]tres?|ha|ca|a \d|hectares?|ares?|euros?|pas)\b`;

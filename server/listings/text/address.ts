@@ -19,7 +19,7 @@ const ADDRESS = new RegExp(
   'g',
 );
 const AGENCY_WORDS =
-  'agences?|cabinet|etude|office|notaires?|siege|bureaux|locaux|immobilier|immo|sarl|sas|eurl|rcs|rsac|siret|siren|cpi|carte pro[a-z]{0,12}|garanti[a-z]?|mediat[a-z]{3,5}|contact[a-z]{0,2}|visiter (?:ce|cet|cette|le|la) [a-z]{1,12}|retrouvez|rendez-vous|nous (?:voir|rencontrer|trouver|rendre)|vous (?:accueill|recev)[a-z]{1,3}|conseill[a-z]{2,4}|mandataire|syndic|orpi|century|laforet|foncia|citya|hoquet|iad|safti';
+  'agences?|cabinet|etude|office|notaires?|siege|bureaux|locaux|immobilier|immo|sarl|sas|eurl|rcs|rsac|siret|siren|cpi|carte pro[a-z]{0,12}|garanti[a-z]?|mediat[a-z]{3,5}|contact[a-z]{0,2}|(?:pour visiter [a-z]{2,5}|(?:estim|vend)[a-z]{2} votre) [a-z]{1,12}|retrouvez|rendez-vous|nous (?:voir|rencontrer|trouver|rendre)|vous (?:accueill|recev)[a-z]{1,3}|conseill[a-z]{2,4}|mandataire|syndic|orpi|century|laforet|foncia|citya|hoquet|iad|safti';
 const OWNERS = cuesOf({
   property: `${HOUSE_WORDS}|${FLAT_WORDS}|terrain|immeuble|propriete|bien(?: immobilier)?|[tf][1-9]|pieces|m2|a (?:vendre|louer)|vous (?:propos|present)[a-z]{1,3}`,
   agency: AGENCY_WORDS,
@@ -31,7 +31,6 @@ const SIGNATURE = new RegExp(
 const SIGNATURE_LENGTH = 80;
 const LOCATED =
   /\b(?:(?:situee?|sise?|se trouve)(?: au)?|adresse(?: du bien)?(?: est)?|localisation)[\s:]{1,3}$/;
-/** What brings in something else, to which the address may then belong. */
 const NEW_SUBJECT = new RegExp(
   String.raw`&|\bl'(?!adresse)|(?<![\w-])(?:le(?! \d{1,2}e)|la|les|(?<!etage )du|des|une?|par|chez|[nv]otre|${NEARBY_WORDS})\b`,
 );
@@ -52,6 +51,14 @@ const isElsewhere = (hit: Hit) =>
   (SIGNATURE.test(hit.after.slice(0, SIGNATURE_LENGTH).split(/m2|€/)[0]!) &&
     lastCue(lastClause(hit.before), OWNERS) !== 'property');
 
+/** Between commas: a figure, a town, or "idéalement situé au". */
+const isAside = (words: string) =>
+  /\d|^\W*(?:[a-z'-]+|(?:[a-z]+ment )?(?:situee?|sise?)\b.*)?\W*$/.test(words);
+
+/** Something else has come in, to which the address may belong. */
+const changesSubject = (link: string) =>
+  NEW_SUBJECT.test(link) || !link.split(',').slice(1).every(isAside);
+
 /** "Studio calme, 8 rue Haute", but not "studio, supermarché 8 rue Haute". */
 const isApposition = (link: string) =>
   /(?:^|[,:(]|\b[ad]u) ?$/.test(link) &&
@@ -65,7 +72,7 @@ const isTheProperty = ({before}: Hit, textLength: number) => {
       : before;
   const clause = lastClause(opening);
   const link = sinceLastCue(clause, OWNERS);
-  if (NEW_SUBJECT.test(link) || SECOND_PROPERTY.test(clause)) {
+  if (changesSubject(link) || SECOND_PROPERTY.test(clause)) {
     return false;
   }
   const owner = lastCue(clause, OWNERS);
@@ -76,7 +83,8 @@ const isTheProperty = ({before}: Hit, textLength: number) => {
   const standsAlone =
     textLength <= HEADLINE_LENGTH &&
     (!clause || clause === opening) &&
-    isApposition(clause);
+    isApposition(clause) &&
+    isAside(clause);
   return LOCATED.test(before) || before === 'au ' || standsAlone;
 };
 

@@ -62,7 +62,7 @@ export const unanimous = <Value>(values: Value[]): Value | undefined =>
   new Set(values).size === 1 ? values[0] : undefined;
 
 /** Words after which a place is one that the property is near, not in. */
-export const NEARBY_WORDS = String.raw`proches?|proximite|pres|pas d[eu]|min|mn|minutes?|km|metres|\d{1,4} ?m|heures?|face|a cote|derriere|angle|voisine?s?|limite|limitrophe|lisiere|bordure|jouxt[a-z]{1,3}|chere? que|encablures|portes|entre|vers|direction|acces|axe|metro|rer|tram|tramway|bus|station|arret|gare|loin|(?:nord|sud|ouest|l'est) de?|peripherie|agglomeration|vue(?: [a-z]{1,12})? sur`;
+export const NEARBY_WORDS = String.raw`proches?|proximite|pres|pas d[eu]|min|mn|minutes?|km|metres|\d{1,4} ?m|heures?|face|a cote|derriere|l'angle|voisine?s?|limite|limitrophe|lisiere|bordure|jouxt[a-z]{1,3}|chere? que|encablures|portes|entre|vers|direction|acces|axe|metro|rer|tram|tramway|bus|station|arret|gare|loin|(?:nord|sud|ouest|l'est) de?|peripherie|agglomeration|vue(?: [a-z]{1,12})? sur`;
 export const NEARBY = new RegExp(
   String.raw`\b(?:${NEARBY_WORDS})\b[^,:()]{0,25}\(?$`,
 );

@@ -16,6 +16,9 @@ const PRICE_OR_REFERENCE = {
 };
 const ARRONDISSEMENT =
   /\b(?<city>paris|lyon|marseille)[ (-]{1,2}(?<rank>\d{1,2})(?=(?:er|[eè](?:me)?)?\b(?![.,]\d| ?(?:m2|pi[eè]ce|min|km|\d{3}\b)))/gi;
+/** In "métro Abbesses Paris 18e", only the stop is nearby. */
+const METRO_STOP =
+  /\b[Mm][eé]tro(?: \p{Lu}[\p{L}'-]{1,30}){1,3}(?= (?:Paris|Lyon|Marseille) \d)/gu;
 const CAPITALISED = String.raw`\p{Lu}[\p{L}'-]{0,40}`;
 const PROPER_NAME = new RegExp(
   String.raw`(?<!\p{L})${CAPITALISED}(?: (?:(?:sur|sous|en|de|du|des|la|le|les|lès|aux?|et) |[dl]'){0,2}${CAPITALISED}){0,6}`,
@@ -52,7 +55,7 @@ const isHere = ({before}: Hit) =>
 
 /** What may be the property's town, likeliest first. Only the list of municipalities can tell. */
 export const readTownMentions = (written: string): TownMention[] => {
-  const text = withPlainRanks(written);
+  const text = withPlainRanks(written).replace(METRO_STOP, '$&,');
   const find = (pattern: RegExp) =>
     scan(text, pattern, {reach: 80, until: null})
       .map(hit => ({

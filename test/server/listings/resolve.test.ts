@@ -323,6 +323,15 @@ describe('POST /share/resolve', () => {
     assert.deepEqual(fetched, []);
   });
 
+  it('gives up on a register that does not answer', async t => {
+    t.after(() => stack.faults.clear());
+    stack.faults.add({source: 'certificates', kind: 'slow', delayMs: 600_000});
+    const {status} = await stack.post('/share/resolve', {
+      text: '2575E0735390H',
+    });
+    assert.equal(status, 503);
+  });
+
   it('names the field of a bad request', async () => {
     for (const [body, field] of [
       [{}, 'body'],

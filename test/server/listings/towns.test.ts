@@ -38,6 +38,8 @@ describe('finding a listing’s town', () => {
     'Studio à Saint-Denis (93)': 'Saint-Denis',
     'PARIS XVIIIe - studio': 'Paris 18e',
     'vends terrain a athis-mons, libre de suite.': 'Athis-Mons',
+    'Appartement d’angle métro Guy Môquet Paris 18e': 'Paris 18e',
+    'Venez visiter cette maison à Athis-Mons': 'Athis-Mons',
     'Studio Paris 18ème': 'Paris 18e',
     'Studio dans le 3ème arrondissement de Lyon': 'Lyon 3e',
     'Maison plein sud à Athis-Mons': 'Athis-Mons',
