@@ -129,7 +129,7 @@ describe('every route, as a guest, a free user and a Pro user', () => {
       );
       for (const [payload, expected, type = 'application/json'] of [
         ['{"cut": ', 400],
-        ['', 400],
+        [' ', 400],
         ['{"__proto__": {"isPro": true}}', 400],
         ['['.repeat(20_000) + ']'.repeat(20_000), 400],
         ['0'.padEnd(limit), 400],
