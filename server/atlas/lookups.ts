@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {splitRef} from '@lopin/domain/cadastralRef';
 import type {LinkMethod} from '@lopin/domain/energy';
 import type {Point} from '@lopin/domain/geo';
@@ -47,7 +48,10 @@ export const createLookups = (
     findPlotAt: async (point: Point): Promise<Plot | null> => {
       let plot = reader.plotAt(point);
       if (plot) {
-        request(plot.communeCode, 'plots', 'background');
+        // After the answer, which is the same either way. The atlas may have closed by then.
+        nextTurn(plot.communeCode)
+          .then(code => request(code, 'plots', 'background'))
+          .catch(() => {});
         return plot;
       }
       await ensureMunicipalities();

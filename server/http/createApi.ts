@@ -67,6 +67,12 @@ export const createApi = async (options: ServerOptions) => {
   await app.register(rateLimit, {
     ...RATE_LIMITS.standard,
     allowList: options.isExemptFromRateLimits,
+    // Only a refusal carries them: on every answer they cost a tenth of a tap's work.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
   });
   await app.register(swagger, {
     openapi: {
