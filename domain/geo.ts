@@ -43,7 +43,12 @@ export const boundsOfPositions = (positions: Iterable<Position>): Bounds => {
 };
 
 export const boundsOf = (outline: Outline): Bounds =>
-  boundsOfPositions(polygonsOf(outline).flatMap(([outer]) => outer ?? []));
+  boundsOfPositions(
+    // Nearly every outline has one part, and `flatMap` costs more than the rest.
+    outline.type === 'Polygon'
+      ? (outline.coordinates[0] ?? [])
+      : outline.coordinates.flatMap(([outer]) => outer ?? []),
+  );
 
 export const outlineOf = ({west, south, east, north}: Bounds): Outline => ({
   type: 'Polygon',

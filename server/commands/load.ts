@@ -1,4 +1,5 @@
 import {mkdirSync} from 'node:fs';
+import {constants, getPriority, setPriority} from 'node:os';
 import {openAtlas} from '../atlas/openAtlas';
 import {systemClock, type Runtime} from '../runtime';
 import {openSales} from '../sales/openSales';
@@ -53,6 +54,10 @@ await runCommand(async () => {
     clock: systemClock,
     log,
   };
+  // A server on the same cores comes first.
+  setPriority(
+    Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
+  );
   mkdirSync(runtime.stateDir, {recursive: true, mode: 0o700});
 
   if (choice.places.length > 0) {

@@ -3,6 +3,7 @@ import {crc32, deflateSync} from 'node:zlib';
 
 // A palette makes a tile a quarter of the size. An image library takes longer
 // to choose one than the tile takes to draw, and drops rare colours such as a pool's.
+// Those that accept ours compress in JavaScript, which makes a tile half as slow again.
 
 const MAX_COLOURS = 256;
 /** A colour this common is a fill, and stays exact so that no seam shows between tiles. */

@@ -14,7 +14,10 @@ it('gives reports half of the threads, and refuses those that a full queue canno
     await held;
     return Buffer.from('%PDF-');
   };
-  const app = await createApi({isExemptFromRateLimits: () => true} as any);
+  const app = await createApi({
+    clock: systemClock,
+    isExemptFromRateLimits: () => true,
+  } as any);
   app.addHook('onRequest', async request => {
     request.viewer = {userId: 'pro', isPro: true};
   });
