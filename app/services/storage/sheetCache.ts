@@ -7,6 +7,7 @@ import type {AppThunk} from '../../redux/store';
 import type {Storage} from '../device/Device';
 import {mergeSheets} from './mergeSheets';
 import {recordKey, storedRecord} from './records';
+import {takeTurns} from './takeTurns';
 
 const cachedSheetSchema = z.object({
   sheet: sheetSchema,
@@ -25,12 +26,7 @@ export const sheetCacheOf = weakMapMemoize((storage: Storage) => {
   const listeners = new Set<Listener>();
 
   // One at a time, so that no merge reads a stale entry and no write outlives an eviction.
-  let last: Promise<unknown> = Promise.resolve();
-  const inTurn = <Result>(work: () => Promise<Result>) => {
-    const result = last.then(work, work);
-    last = result;
-    return result;
-  };
+  const inTurn = takeTurns();
 
   return {
     read: (cadastralRef: string) => inTurn(recordOf(cadastralRef).read),

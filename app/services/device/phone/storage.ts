@@ -1,15 +1,11 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import type * as Keychain from 'react-native-keychain';
+import {takeTurns} from '../../storage/takeTurns';
 import type {KeyValueStore, Storage} from '../Device';
 
 export const createStorage = (database: AsyncStorage): Storage => {
   // Native calls may run side by side, and an older write must not land last.
-  let previous: Promise<unknown> = Promise.resolve();
-  const inTurn = <Result>(call: () => Promise<Result>) => {
-    const result = previous.then(call, call);
-    previous = result;
-    return result;
-  };
+  const inTurn = takeTurns();
   return {
     get: key => inTurn(() => database.getItem(key)),
     set: (key, value) => inTurn(() => database.setItem(key, value)),
