@@ -6,8 +6,8 @@ import type {Action} from './Banner';
 import Tap from './Tap';
 import Text from './Text';
 
-// Clear of the bottom bar and of a screen's footer.
-const BOTTOM_OFFSET = 88;
+// Clear of the bottom bar with a footer above it, as on Search.
+const BOTTOM_OFFSET = 136;
 
 /** A passing confirmation. Errors that need an answer are shown in place instead. */
 export const showToast = (message: string, action?: Action) => {

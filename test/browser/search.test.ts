@@ -236,7 +236,8 @@ describe('searching the sample town', () => {
     await phone.text('This search needs Pro').waitFor();
     await phone.button('Back').click();
     await saved.click();
-    await heading(phone, 'Lopin Pro').waitFor();
+    await buyPass(phone);
+    await heading(phone, `${count} results`).waitFor();
   });
 
   test('offline, the search is disabled and says why', async () => {

@@ -1,5 +1,6 @@
 import {proFeatureOfSearch, type SearchRequest} from '@lopin/domain/search';
 import {useIsPro} from '../../auth/useIsPro';
+import {useWithPro} from '../../common/useWithPro';
 import {useAppNavigation} from '../../navigation/routes';
 import {AREA_ICONS, TRAVEL_ICONS} from './icons';
 import {useSearchSummary} from './useSearchSummary';
@@ -9,6 +10,7 @@ export const useSavedSearch = () => {
   const navigation = useAppNavigation();
   const summary = useSearchSummary();
   const isPro = useIsPro();
+  const withPro = useWithPro();
   const lockOn = (search: SearchRequest) =>
     isPro ? null : proFeatureOfSearch(search);
 
@@ -22,13 +24,9 @@ export const useSavedSearch = () => {
       filters: summary.what(search),
     }),
     isLocked: (search: SearchRequest) => lockOn(search) !== null,
-    run: (request: SearchRequest, savedName?: string) => {
-      const feature = lockOn(request);
-      if (feature) {
-        navigation.navigate('Paywall', {feature});
-      } else {
-        navigation.navigate('Results', {request, savedName});
-      }
-    },
+    run: (request: SearchRequest, savedName?: string) =>
+      withPro(lockOn(request), () =>
+        navigation.navigate('Results', {request, savedName}),
+      ),
   };
 };
