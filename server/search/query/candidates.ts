@@ -40,7 +40,12 @@ const PLOT_KEYS = {
   reference: 'plot_id',
 };
 
-export const plotCandidates = (db: Db, job: SearchJob): Candidates => {
+/** Sorted by newest certificate, plots come in two lots: the rated ones, then the others. */
+export const plotCandidates = (
+  db: Db,
+  job: SearchJob,
+  lot: 'rated' | 'unrated' = 'rated',
+): Candidates => {
   const {filters, sort, zone} = job;
   const values = valuesOf(job);
   const needsCertificate = hasCertificateFilter(filters);
@@ -48,7 +53,7 @@ export const plotCandidates = (db: Db, job: SearchJob): Candidates => {
     'search_groups.traits & :traits = :traits',
     filters.zoneTypes?.length && 'search_groups.traits & :zoneTraits',
     sort === 'newest' &&
-      `(search_groups.traits & ${TRAITS.rated} OR :worstKey >= 0)`,
+      `search_groups.traits & ${TRAITS.rated} ${lot === 'rated' ? '>' : '='} 0`,
     sort === 'area' ? 'area >= max(:areaMin, -:worstKey)' : 'area >= :areaMin',
     'area <= :areaMax',
     needsCertificate && 'rating_bits & :ratingBits',

@@ -66,28 +66,44 @@ export const findMatches = (db: Db, job: SearchJob, stops: Stop[]): Match[] => {
     }
   };
 
-  const bestOf = (sources: Candidates[], size: number) => {
-    const shortlist = createShortlist(size);
-    let left = size > 0 ? stops : [];
+  const visit = (
+    route: Stop[],
+    sources: Candidates[],
+    shortlist: Shortlist,
+  ) => {
+    const mayHelp = ({bestKey, firstId}: Stop) =>
+      shortlist.admits({key: bestKey, id: firstId, isUnresolved: false});
+    let left = shortlist.size > 0 ? route.filter(mayHelp) : [];
     for (let count = 1; left.length > 0; count *= GROWTH) {
       const batch = left.slice(0, count);
       sources.forEach(source => take(source, batch, shortlist));
-      const worstKey = shortlist.worstKey();
-      left = left.slice(count).filter(({bestKey}) => bestKey <= worstKey);
+      left = left.slice(count).filter(mayHelp);
     }
     return shortlist.matches;
   };
 
-  const size = job.cap + 1;
+  const best = createShortlist(job.cap + 1);
   const plots = plotCandidates(db, job);
   if (!hasCertificateFilter(job.filters)) {
-    return bestOf([plots], size);
+    visit(stops, [plots], best);
+    if (job.sort === 'newest') {
+      // Unrated plots all tie, so the lowest references settle it.
+      const byReference = stops
+        .map(stop => ({...stop, bestKey: 0}))
+        .sort((one, other) => one.firstId - other.firstId);
+      visit(byReference, [plotCandidates(db, job, 'unrated')], best);
+    }
+    return best.matches;
   }
   const unresolved = unresolvedCandidates(db, job);
   if (!unresolvedComeLast(job)) {
-    return bestOf([plots, unresolved], size);
+    return visit(stops, [plots, unresolved], best);
   }
-  const first = bestOf([plots], size);
-  const last = bestOf([unresolved], size - first.length);
+  const first = visit(stops, [plots], best);
+  const last = visit(
+    stops,
+    [unresolved],
+    createShortlist(best.size - first.length),
+  );
   return [...first, ...last.map(match => ({...match, key: Infinity}))];
 };
