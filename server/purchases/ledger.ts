@@ -17,7 +17,9 @@ type Pass = {id: string; verifiedAt: number; quantity: number};
 type Ends = {pro: number | null; pass: number | null};
 
 const ENDS_AT = 'max(ends_at, grace_ends_at)';
-const SELECT = `SELECT id, user_id AS userId, store, product, state,
+const GRANTS = "state = 'paid' AND verified_at NOT NULL";
+const SELECT = `SELECT id, user_id AS userId, store, product,
+  iif(state = 'paid' AND verified_at IS NULL, 'pending', state) AS state,
   provider_ref AS providerRef, starts_at AS startsAt, ${ENDS_AT} AS endsAt
   FROM purchases`;
 const THIS_PAYMENT = 'store = @store AND provider_ref = @providerRef';
@@ -52,10 +54,11 @@ export const createLedger = (db: Database, clock: Clock) => {
        (SELECT id FROM users WHERE id = @claimantId))
      WHERE ${THIS_PAYMENT} AND user_id IS NULL`,
   );
-  // A pass must not run while it is nobody's.
+  // A pass waits for its owner's receipt, or it could run out with the app closed.
   const markVerified = db.prepare(
     `UPDATE purchases SET verified_at = @now
-     WHERE ${THIS_PAYMENT} AND state = 'paid' AND user_id NOT NULL AND verified_at IS NULL`,
+     WHERE ${THIS_PAYMENT} AND state = 'paid' AND verified_at IS NULL
+       AND iif(product = 'pass_24h', user_id = @claimantId, user_id NOT NULL)`,
   );
   const dropPending = db.prepare(
     `DELETE FROM purchases
@@ -72,7 +75,7 @@ export const createLedger = (db: Database, clock: Clock) => {
   );
   const selectPasses = db.prepare<[string | null], Pass>(
     `SELECT id, verified_at AS verifiedAt, quantity FROM purchases
-     WHERE user_id = ? AND product = 'pass_24h' AND state = 'paid'
+     WHERE user_id = ? AND product = 'pass_24h' AND ${GRANTS}
      ORDER BY verified_at, rowid`,
   );
   const placePass = db.prepare(
@@ -81,7 +84,7 @@ export const createLedger = (db: Database, clock: Clock) => {
   const selectEnds = db.prepare(
     `SELECT max(${ENDS_AT}) FILTER (WHERE product = 'pro_month') AS pro,
        max(ends_at) FILTER (WHERE product = 'pass_24h') AS pass
-     FROM purchases WHERE user_id = ? AND state = 'paid'`,
+     FROM purchases WHERE user_id = ? AND ${GRANTS}`,
   );
   const removeDetached = db.prepare(
     `DELETE FROM purchases WHERE user_id IS NULL AND (ends_at < ? OR ${NEVER_PAID})`,

@@ -67,8 +67,8 @@ export const purchaseRoutes = (
       const purchase =
         statement && purchases.record(statement, null, clock.now());
       // Google refunds what stays unacknowledged, and the app may not be opened in time.
-      if (purchase?.userId && purchase.status === 'active') {
-        await statement?.acknowledge?.();
+      if (purchase?.userId && statement?.state === 'paid') {
+        await statement.acknowledge?.();
       }
       return {received: true as const};
     },

@@ -86,7 +86,7 @@ describe('purchases from Google Play', () => {
   const present = (user: TestUser, product: string) =>
     user.verify('google', product, user.id);
 
-  test('a pending pass starts when it is paid, and is then acknowledged', async () => {
+  test('a pending pass is acknowledged once paid, and starts when the app is back', async () => {
     const user = await newUser(stack);
     const paid = {oneTimeProductNotification: {purchaseToken: user.id}};
     setPass(user, {purchaseState: 2});
@@ -98,12 +98,16 @@ describe('purchases from Google Play', () => {
     );
     assert.deepEqual(play.posted, []);
 
-    clock.advance(2 * DAY);
-    const earliestEnd = inDays(1);
+    clock.advance(DAY);
     setPass(user);
     await notify(paid);
-    assert.ok((await user.read('/me')).passUntil >= earliestEnd);
     assert.deepEqual(play.posted, [`${passPath(user)}:acknowledge`]);
+
+    clock.advance(2 * DAY);
+    const earliestEnd = inDays(1);
+    assert.ok(
+      (await present(user, 'pass_24h')).body.user.passUntil >= earliestEnd,
+    );
   });
 
   test('a partial refund takes back its share, and a full one the rest', async () => {
