@@ -9,7 +9,7 @@ export const cadastralRefSchema = z
 
 export const refParamsSchema = z.object({ref: cadastralRefSchema});
 
-export type RefParts = {
+type RefParts = {
   communeCode: string;
   prefix: string;
   section: string;

@@ -5,10 +5,10 @@ export const RATINGS = ['A', 'B', 'C', 'D', 'E', 'F', 'G'] as const;
 export const ratingSchema = z.enum(RATINGS);
 export type Rating = z.infer<typeof ratingSchema>;
 
-export const dwellingTypeSchema = z.enum(['house', 'flat', 'building']);
+const dwellingTypeSchema = z.enum(['house', 'flat', 'building']);
 export type DwellingType = z.infer<typeof dwellingTypeSchema>;
 
-export const heatingEnergySchema = z.enum([
+const heatingEnergySchema = z.enum([
   'electricity',
   'gas',
   'oil',
@@ -19,7 +19,7 @@ export const heatingEnergySchema = z.enum([
 export type HeatingEnergy = z.infer<typeof heatingEnergySchema>;
 
 /** How a certificate was tied to its plot; `nearest` is approximate. */
-export const linkMethodSchema = z.enum(['declared', 'point', 'nearest']);
+const linkMethodSchema = z.enum(['declared', 'point', 'nearest']);
 export type LinkMethod = z.infer<typeof linkMethodSchema>;
 
 export const energyCertSchema = z.object({

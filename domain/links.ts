@@ -2,7 +2,7 @@ import type {Plot} from './plot';
 
 type Located = Pick<Plot, 'cadastralRef' | 'centroid'>;
 
-export const APP_SCHEME = 'lopin://';
+const APP_SCHEME = 'lopin://';
 
 export const plotLink = (cadastralRef: string) =>
   `${APP_SCHEME}plot/${cadastralRef}`;

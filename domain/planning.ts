@@ -8,7 +8,7 @@ export const ZONE_TYPES = ['U', 'AU', 'A', 'N'] as const;
 export const zoneTypeSchema = z.enum(ZONE_TYPES);
 export type ZoneType = z.infer<typeof zoneTypeSchema>;
 
-export const documentTypeSchema = z.enum([
+const documentTypeSchema = z.enum([
   'PLU',
   'PLUi',
   'POS',
@@ -18,7 +18,7 @@ export const documentTypeSchema = z.enum([
 ]);
 export type DocumentType = z.infer<typeof documentTypeSchema>;
 
-export const planningZoneSchema = z.object({
+const planningZoneSchema = z.object({
   plotRef: z.string(),
   zoneCode: z.string(),
   /** Null under a carte communale or the RNU. */
@@ -51,7 +51,7 @@ export const PLANNING_RULE_KINDS = [
 const ruleKindSchema = z.enum(PLANNING_RULE_KINDS);
 export type PlanningRuleKind = z.infer<typeof ruleKindSchema>;
 
-export const planningRuleSchema = z.object({
+const planningRuleSchema = z.object({
   kind: ruleKindSchema,
   /** The national code: `typepsc`, `suptype` in lower case, or `typeinf`. */
   code: z.string(),

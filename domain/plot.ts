@@ -3,7 +3,7 @@ import {cadastralRefSchema} from './cadastralRef';
 import {outlineSchema, pointSchema} from './geo';
 import {daySchema, instantSchema, queryNumber} from './wire';
 
-export const postalAddressSchema = z.object({
+const postalAddressSchema = z.object({
   /** Number and street: "8 Avenue de Saint-Ouen". */
   street: z.string(),
   /** The same with postcode and town. */

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const NATURAL_RISKS = [
+const NATURAL_RISKS = [
   'flood',
   'groundwater',
   'coastalFlood',
@@ -15,7 +15,7 @@ export const NATURAL_RISKS = [
   'radon',
 ] as const;
 
-export const TECHNOLOGICAL_RISKS = [
+const TECHNOLOGICAL_RISKS = [
   'industry',
   'nuclear',
   'pipeline',
@@ -25,7 +25,7 @@ export const TECHNOLOGICAL_RISKS = [
   'mining',
 ] as const;
 
-export const riskItemSchema = z.object({
+const riskItemSchema = z.object({
   plotRef: z.string(),
   kind: z.enum(['natural', 'technological']),
   /** `other` is a risk that the source has added since: show its own label. */

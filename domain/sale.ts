@@ -2,7 +2,7 @@ import {subYears} from 'date-fns/subYears';
 import {z} from 'zod';
 import {daySchema, toDay} from './wire';
 
-export const SALES_WINDOW_YEARS = 5;
+const SALES_WINDOW_YEARS = 5;
 
 /** The first day whose sales a sheet still shows. */
 export const salesWindowStart = (now: Date): string =>
@@ -12,7 +12,7 @@ const unitTypeSchema = z.enum(['house', 'flat', 'outbuilding', 'business']);
 export type UnitType = z.infer<typeof unitTypeSchema>;
 
 /** One deed, however many rows and plots it spans. */
-export const saleSchema = z.object({
+const saleSchema = z.object({
   plotRef: z.string(),
   /** The reference in the deed, when the plot has changed since. */
   formerPlotRef: z.string().optional(),
@@ -44,7 +44,7 @@ export type Sale = z.infer<typeof saleSchema>;
 const periodSchema = z.object({from: daySchema, to: daySchema});
 export type Period = z.infer<typeof periodSchema>;
 
-export const neighbourhoodPricesSchema = z.object({
+const neighbourhoodPricesSchema = z.object({
   propertyType: z.enum(['house', 'flat']),
   count: z.int(),
   radiusM: z.number(),

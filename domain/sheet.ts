@@ -8,7 +8,7 @@ import {risksDataSchema} from './risk';
 import {salesDataSchema} from './sale';
 import {daySchema} from './wire';
 
-export const sourceSchema = z.object({
+const sourceSchema = z.object({
   name: z.string(),
   url: z.string(),
   /** Null while there is no answer to date. */

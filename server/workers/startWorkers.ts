@@ -42,5 +42,3 @@ export const startWorkers = ({stateDir, log}: Runtime) => {
     close: () => pool.close({force: true}),
   };
 };
-
-export type Workers = ReturnType<typeof startWorkers>;
