@@ -33,11 +33,11 @@ export const polygonsOf = (outline: Outline): Ring[][] =>
 
 export const boundsOfPositions = (positions: Iterable<Position>): Bounds => {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [x, y] of positions) {
-    west = Math.min(west, x);
-    east = Math.max(east, x);
-    south = Math.min(south, y);
-    north = Math.max(north, y);
+  for (const position of positions) {
+    west = Math.min(west, position[0]);
+    east = Math.max(east, position[0]);
+    south = Math.min(south, position[1]);
+    north = Math.max(north, position[1]);
   }
   return {west, south, east, north};
 };

@@ -1,5 +1,6 @@
 import {setMaxListeners} from 'node:events';
 import {join} from 'node:path';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Runtime} from '../runtime';
 import {shareInFlight} from '../sources/shareInFlight';
 import {openEntries} from './openEntries';
@@ -44,6 +45,9 @@ export const openCache = ({
       const loadAndStore: Call<Cached<Value>> = async wanted => {
         // One answer can take dozens of calls, which all listen.
         setMaxListeners(0, wanted);
+        // Lets a sheet send what it has before a dozen calls are prepared.
+        await nextTurn();
+        wanted.throwIfAborted();
         const value = await load(wanted);
         const fetchedAt = clock.now();
         entries.write(key, {bytes: encode(value), storedAt: +fetchedAt});

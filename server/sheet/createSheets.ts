@@ -121,10 +121,12 @@ export const createSheets = (stores: Stores) => {
           unclaimed.set(keyOf(plot, name), ready[name]);
         }
       };
+      // Booked first, so that it comes before the cache's calls to sources.
+      const turn = nextTurn();
       void withPatience(HEAD_START_MS, signal =>
         Promise.allSettled(SECTION_NAMES.map(name => start(name, signal))),
       );
-      await nextTurn();
+      await turn;
       isSent = true;
       return toSheet(
         plot,

@@ -58,6 +58,7 @@ test('a call is shared, and dropped only when its last waiter leaves', async () 
   const waits = Promise.allSettled(
     waiters.map(({signal}) => shelf('a', hang, signal)),
   );
+  await nextTurn();
   const abortedAfterEach = waiters.map(waiter => {
     waiter.abort();
     return calls.map(call => call.aborted);
