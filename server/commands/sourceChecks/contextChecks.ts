@@ -5,7 +5,7 @@ import {
   type Point,
 } from '@lopin/domain/geo';
 import {toWorld} from '@lopin/domain/mercator';
-import sharp from 'sharp';
+import {createCanvas, loadImage} from '@napi-rs/canvas';
 import type {ContextSources} from '../../sources/contextSources';
 import {LAST_RISK_MAP_ZOOM, type RiskTheme} from '../../sources/riskMaps';
 import type {Landmarks} from './landmarks';
@@ -40,13 +40,11 @@ export const contextChecks = (
     const [x = 0, y = 0] = toWorld(toPosition(point)).map(share =>
       Math.floor(share * 2 ** z),
     );
-    const image = await riskMaps.image(theme, {z, x, y});
-    const opacity = await sharp(image)
-      .ensureAlpha()
-      .extractChannel('alpha')
-      .raw()
-      .toBuffer();
-    const drawn = opacity.filter(Boolean).length;
+    const image = await loadImage(await riskMaps.image(theme, {z, x, y}));
+    const context = createCanvas(image.width, image.height).getContext('2d');
+    context.drawImage(image, 0, 0);
+    const {data} = context.getImageData(0, 0, image.width, image.height);
+    const drawn = data.filter((value, at) => at % 4 === 3 && value).length;
     return {holds: drawn > 0, seen: `${drawn} pixels`};
   };
 
