@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import {buyPass, fillSignIn} from '../support/account';
 import {previewForSuite, type Phone} from '../support/browser';
 import {section} from '../support/plotSheet';
+import {eventually} from '../support/stack';
 
 describe('four jobs, in French, from a fresh install', () => {
   const preview = previewForSuite();
@@ -117,17 +118,20 @@ describe('four jobs, in French, from a fresh install', () => {
     await phone.text('500 m² ou plus · Sans bâtiment · Zone U').waitFor();
     await phone.button(/^Tri/).click();
     await phone.radio('Plus grandes').click();
-    await finalCount(phone);
 
     const rows = phone.page.getByTestId('result');
-    const areas = (await rows.getByText(/m²$/).allInnerTexts()).map(text =>
-      Number(text.replace(/.*·|\D/g, '')),
-    );
-    assert.ok(areas.length > 1 && areas.every(area => area >= 500));
-    assert.deepEqual(
-      areas,
-      [...areas].sort((a, b) => b - a),
-    );
+    // The new order is asked for once the sheet has slid away.
+    await eventually(async () => {
+      await finalCount(phone);
+      const areas = (await rows.getByText(/m²$/).allInnerTexts()).map(text =>
+        Number(text.replace(/.*·|\D/g, '')),
+      );
+      assert.ok(areas.length > 1 && areas.every(area => area >= 500));
+      assert.deepEqual(
+        areas,
+        [...areas].sort((a, b) => b - a),
+      );
+    });
     await rows.first().click();
     await section(phone, 'Identité')
       .getByText(/^BâtimentsAucun/)
