@@ -46,10 +46,12 @@ const PLOT = `
     THEN (
       SELECT json_group_array(
         json_object('street', street, 'label', label,
-          'point', json_object('lat', addresses.lat, 'lon', addresses.lon))
-        ORDER BY address_id)
-      FROM plot_addresses JOIN addresses ON addresses.id = address_id
-      WHERE plot_addresses.plot_id = plots.id
+          'point', json_object('lat', door.lat, 'lon', door.lon)))
+      -- Ordered here by the key; in the aggregate it would open a sorter on every tap.
+      FROM (
+        SELECT street, label, addresses.lat, addresses.lon
+        FROM plot_addresses JOIN addresses ON addresses.id = address_id
+        WHERE plot_addresses.plot_id = :id ORDER BY address_id) AS door
     ) END AS addresses
   FROM plots JOIN parts ON commune = :commune AND part = 'plots'
   WHERE plots.id = :id`;
