@@ -2,10 +2,14 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, space} from '../styles/tokens';
 import IconButton from './IconButton';
 import Text from './Text';
+
+// The modal's animations read a duration of 0 as "not set".
+const AT_ONCE_MS = 1;
 
 type Props = {
   title: string;
@@ -25,6 +29,7 @@ const BottomSheet = ({
 }: Props) => {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const isStill = useReducedMotion();
   return (
     <Modal
       isVisible={isVisible}
@@ -33,9 +38,9 @@ const BottomSheet = ({
       onModalHide={onHidden}
       backdropColor={colors.backdrop}
       backdropOpacity={0.4}
-      animationInTiming={220}
-      animationOutTiming={180}
-      backdropTransitionOutTiming={1}
+      animationInTiming={isStill ? AT_ONCE_MS : 220}
+      animationOutTiming={isStill ? AT_ONCE_MS : 180}
+      backdropTransitionOutTiming={AT_ONCE_MS}
       statusBarTranslucent
       aria-label={title}
       style={styles.modal}>

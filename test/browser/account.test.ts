@@ -139,7 +139,9 @@ describe('accounts and saved items', () => {
     const {phone, user} = await phoneWithSaved('house');
     await swipeLeft(phone, PLOT_ROW);
     await phone.text('No saved plot yet').waitFor();
-    assert.deepEqual(await user.read('/saved/plots'), {items: []});
+    await eventually(async () =>
+      assert.deepEqual(await user.read('/saved/plots'), {items: []}),
+    );
     await phone.button('Undo').click();
     await phone.button('Edit the note: The house').waitFor();
   });

@@ -114,13 +114,15 @@ describe('four jobs, in French, from a fresh install', () => {
       .click();
     await tick(phone, 'U urbaine');
     await payAsGuest(phone);
+    await phone.page
+      .getByRole('checkbox', {name: 'U urbaine', checked: true})
+      .waitFor();
     await phone.button('Rechercher').click();
     await phone.text('500 m² ou plus · Sans bâtiment · Zone U').waitFor();
     await phone.button(/^Tri/).click();
     await phone.radio('Plus grandes').click();
 
     const rows = phone.page.getByTestId('result');
-    // The new order is asked for once the sheet has slid away.
     await eventually(async () => {
       await finalCount(phone);
       const areas = (await rows.getByText(/m²$/).allInnerTexts()).map(text =>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import type {SampleListing} from '../../dev/listings/sample';
 import {previewForSuite, type Phone} from '../support/browser';
+import {eventually} from '../support/stack';
 
 const UNMATCHED = "Couldn't match this listing";
 
@@ -132,9 +133,11 @@ describe('share intake', () => {
     await phone.text(UNMATCHED).waitFor();
     await phone.text(/No public record in this town fits/).waitFor();
     await phone.button('Search manually').last().click();
-    assert.equal(
-      await phone.field('Search the map').inputValue(),
-      preview.stack.tour.townName,
+    await eventually(async () =>
+      assert.equal(
+        await phone.field('Search the map').inputValue(),
+        preview.stack.tour.townName,
+      ),
     );
   });
 

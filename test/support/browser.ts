@@ -126,6 +126,8 @@ export const startPreview = async (
       viewport: {width, height},
       locale: language === 'fr' ? 'fr-FR' : 'en-GB',
       timezoneId: 'Europe/Paris',
+      // A click can miss a control that is still sliding in.
+      reducedMotion: 'reduce',
       permissions: ['clipboard-read', 'clipboard-write'],
       storageState: {
         cookies: [],
