@@ -189,12 +189,6 @@ describe('searching the sample town', () => {
       .waitFor();
     faults.clear();
     assert.ok((await counted) > 0);
-
-    // Left to itself, it would recover in the middle of the next test.
-    const {atlas} = preview.stack.services;
-    await eventually(() =>
-      atlas.ensure(tour.municipalities[3].code, ['certificates'], 'tap'),
-    );
   });
 
   test('a walk is mapped, exported and saved, and locks when the pass ends', async () => {
