@@ -240,6 +240,20 @@ describe('searching the sample town', () => {
     await heading(phone, `${count} results`).waitFor();
   });
 
+  test('what led to the paywall goes on after paying, also when frames are late', async () => {
+    const phone = await preview.openPhone();
+    await signInOnPhone(phone, preview.stack);
+    await phone.page.addInitScript(`
+      window.requestAnimationFrame = draw => setTimeout(() => draw(performance.now()), 500);
+      window.cancelAnimationFrame = id => clearTimeout(id);
+    `);
+    await phone.page.reload();
+    await phone.tab('Search').click();
+    await phone.radio('Travel time Locked: needs Pro').click();
+    await buyPass(phone);
+    await phone.button('Choose an address or a point').waitFor();
+  });
+
   test('offline, the search is disabled and says why', async () => {
     const phone = await openSearch(preview);
     await phone.page.context().setOffline(true);
