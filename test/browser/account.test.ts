@@ -170,6 +170,10 @@ describe('accounts and saved items', () => {
     await phone.page.unrouteAll();
     const [{id}] = (await user.read('/saved/plots')).items;
     await user.call('DELETE', `/saved/plots/${id}`);
+    await eventually(async () => {
+      await returnToApp(phone);
+      await phone.text('No saved plot yet').waitFor({timeout: 1000});
+    });
     await phone.button('Close').click();
     await phone.text('Keep your changes?').waitFor();
     await phone.button('Save the note').click();

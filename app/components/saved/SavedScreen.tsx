@@ -13,6 +13,7 @@ import Segments from '../../ui/Segments';
 import SkeletonCards from '../../ui/SkeletonCards';
 import Text from '../../ui/Text';
 import EmptyList, {LISTS, type ListName} from './EmptyList';
+import NoteSheet from './NoteSheet';
 import PlotRow from './PlotRow';
 import SavedPlotRow from './SavedPlotRow';
 import SavedSearchRow from './SavedSearchRow';
@@ -28,11 +29,18 @@ const SavedScreen = ({navigation}: ScreenProps<'Saved'>) => {
   const isOnline = useIsOnline();
   const lists = useSavedLists();
   const [shown, setShown] = useState<ListName>('plots');
+  // Not the row's own: a deletion on another phone would take the typed note with it.
+  const [editor, setEditor] = useState({plotRef: '', isOpen: false});
   const isSynced = shown !== 'recent';
 
   const renderItem = ({item}: {item: Item}) => {
     if ('plotRef' in item) {
-      return <SavedPlotRow item={item} />;
+      return (
+        <SavedPlotRow
+          item={item}
+          onEditNote={() => setEditor({plotRef: item.plotRef, isOpen: true})}
+        />
+      );
     }
     if ('name' in item) {
       return <SavedSearchRow item={item} />;
@@ -74,7 +82,7 @@ const SavedScreen = ({navigation}: ScreenProps<'Saved'>) => {
         keyExtractor={keyOf}
         renderItem={renderItem}
         windowSize={5}
-        // Rows own their sheets: the keyboard must neither clip them away nor take their taps.
+        // A search's row owns its sheet: the keyboard must neither clip it away nor take its taps.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
@@ -92,6 +100,12 @@ const SavedScreen = ({navigation}: ScreenProps<'Saved'>) => {
             </Text>
           ) : null
         }
+      />
+      <NoteSheet
+        key={editor.plotRef}
+        cadastralRef={editor.plotRef}
+        isVisible={editor.isOpen}
+        onClose={() => setEditor({...editor, isOpen: false})}
       />
     </Screen>
   );
