@@ -10,14 +10,15 @@ export type TypedRef = {
   number: string;
 };
 
-const CODE = '(?:\\d{2}|2[ab])\\d{3}';
+/** A postcode or a commune code, in folded text. */
+export const TYPED_CODE = '(?:\\d{2}|2[ab])\\d{3}';
 const FULL_REF = new RegExp(
-  `\\b(${CODE}) ?(\\d{3}) ?([0-9a-z]{2}) ?(\\d{4})\\b`,
+  `\\b(${TYPED_CODE}) ?(\\d{3}) ?([0-9a-z]{2}) ?(\\d{4})\\b`,
   'g',
 );
 /** The tax office's files put one more digit after the department. */
 const TAX_OFFICE_DIGIT = /\b(\d\d|2[ab])\d(?=\d{6}[0a-z][a-z]\d{4}\b)/g;
-const GLUED_CODE = new RegExp(`\\b(${CODE})(?=\\w)`);
+const GLUED_CODE = new RegExp(`\\b(${TYPED_CODE})(?=\\w)`);
 const LABELS =
   /\b(?:parcelles?|plot|cadastr\w+|ref|references?|prefixe?|section|sect|numero|number|num)\b ?/g;
 const LEADING_LINK = /^(?:sise? |situee? )?(?:sur la|a|in) /;

@@ -1,3 +1,5 @@
+import {milliseconds} from 'date-fns/milliseconds';
+
 /** What a municipality loads in, each part whole or not at all. `plots` includes buildings and pools. */
 export const PARTS = ['plots', 'addresses', 'certificates', 'zoning'] as const;
 export type Part = (typeof PARTS)[number];
@@ -23,7 +25,6 @@ export type StoredPart = {
   rowCount: number;
 };
 
-const DAY_MS = 86_400_000;
 const DAYS_BETWEEN_CHECKS: Record<Loadable, number> = {
   boundaries: 90,
   // Only a new edition is downloaded, so checking costs one small request.
@@ -37,7 +38,8 @@ export const isStale = (
   part: Loadable,
   {checkedAt}: Pick<StoredPart, 'checkedAt'>,
   now: Date,
-) => now.getTime() - checkedAt >= DAYS_BETWEEN_CHECKS[part] * DAY_MS;
+) =>
+  now.getTime() - checkedAt >= milliseconds({days: DAYS_BETWEEN_CHECKS[part]});
 
 /** `tap`: someone waits for one plot. `area`: a search or the map's tiles. */
 export const PRIORITIES = ['tap', 'area', 'background'] as const;

@@ -1,11 +1,12 @@
 import {cityCodeOf, departmentOf, registryCodesOf} from '@lopin/domain/commune';
 import {placeKey} from '@lopin/domain/placeName';
+import {TYPED_CODE} from '@lopin/domain/typedRef';
 import {readDepartmentNames, readFrenchTowns, type Town} from './frenchTowns';
 
 /** `former` is set when the text means a municipality since merged into `town`. */
 export type TownMatch = {town: Town; former?: Town['former'][number]};
 
-const FIVE_DIGITS = /\b(?:\d{2}|2[ab])\d{3}\b/;
+const FIVE_DIGITS = new RegExp(`\\b${TYPED_CODE}\\b`);
 const LEADING_ARTICLE = /^(?:l|le|la|les) /;
 
 const CORSICA = ['2A', '2B'];

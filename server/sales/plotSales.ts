@@ -3,6 +3,7 @@ import type {Plot} from '@lopin/domain/plot';
 import {salesWindowStart, type SalesData} from '@lopin/domain/sale';
 import type {Section, Source} from '@lopin/domain/sheet';
 import {toDay} from '@lopin/domain/wire';
+import {milliseconds} from 'date-fns/milliseconds';
 import {LRUCache} from 'lru-cache';
 import type {Clock} from '../runtime';
 import type {CoreSources} from '../sources/coreSources';
@@ -20,7 +21,7 @@ type SectionRows = {rows: DeedRow[]; fetchedOn: string};
 const UNPUBLISHED_DEPARTMENTS = ['57', '67', '68', '976'];
 const SECTION_ID_LENGTH = 10;
 const MAX_CACHED_ROWS = 100_000;
-const SECTION_TTL_MS = 24 * 60 * 60_000;
+const SECTION_TTL_MS = milliseconds({days: 1});
 
 const NOT_COVERED: PlotSales = {
   status: 'notCovered',
