@@ -1,6 +1,7 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {after, before} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {createMovableClock} from '../../dev/clock';
 import {readTour} from '../../dev/describeData';
@@ -95,6 +96,18 @@ export const startTestStack = async ({
 };
 
 export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
+
+/** One stack for the enclosing suite. Its fields are set once the suite starts. */
+export const stackForSuite = (
+  ...options: Parameters<typeof startTestStack>
+) => {
+  const stack = {} as TestStack;
+  before(async () => {
+    Object.assign(stack, await startTestStack(...options));
+  });
+  after(() => stack.close());
+  return stack;
+};
 
 /** Repeats `check` until it stops throwing, for what settles in the background. */
 export const eventually = async <T>(

@@ -1,24 +1,20 @@
 import assert from 'node:assert/strict';
-import {after, before, describe, it} from 'node:test';
+import {describe, it} from 'node:test';
 import {
   needsRealData,
   openDataDir,
   REAL_DATA_DAY,
 } from '../../support/realData';
-import {startTestStack, type TestStack} from '../../support/stack';
+import {stackForSuite} from '../../support/stack';
 
 const SAINT_OUEN = '75118000AO0018';
 
 describe('listings on real data', needsRealData, () => {
-  let stack: TestStack;
-  before(async () => {
-    stack = await startTestStack({
-      dataDir: openDataDir,
-      now: REAL_DATA_DAY,
-      preload: [],
-    });
+  const stack = stackForSuite({
+    dataDir: openDataDir,
+    now: REAL_DATA_DAY,
+    preload: [],
   });
-  after(() => stack.close());
   const resolve = async (text: string) =>
     (await stack.post('/share/resolve', {text})).body;
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {after, before, describe, it} from 'node:test';
+import {describe, it} from 'node:test';
 import {salesDataSchema, salesWindowStart} from '@lopin/domain/sale';
 import {
   needsRealData,
@@ -7,7 +7,7 @@ import {
   readExpected,
   REAL_DATA_DAY,
 } from '../../support/realData';
-import {startTestStack, type TestStack} from '../../support/stack';
+import {stackForSuite} from '../../support/stack';
 
 /** Early enough for the window to hold every deed of the files. */
 const START = new Date('2025-12-01T12:00:00Z');
@@ -21,15 +21,11 @@ const inOrder = (deeds: any[]) =>
   );
 
 describe('real sales', needsRealData, () => {
-  let stack: TestStack;
-  before(async () => {
-    stack = await startTestStack({
-      dataDir: openDataDir,
-      now: START,
-      preload: ['sales'],
-    });
+  const stack = stackForSuite({
+    dataDir: openDataDir,
+    now: START,
+    preload: ['sales'],
   });
-  after(() => stack.close());
 
   const compareEveryPlot = async () => {
     const since = salesWindowStart(stack.clock.now());

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {after, before, describe, test} from 'node:test';
+import {describe, test} from 'node:test';
 import {distanceM, polygonsOf, toPoint} from '@lopin/domain/geo';
 import {containsPoint} from '../../../server/geometry/outline';
 import {
@@ -9,18 +9,14 @@ import {
   REAL_DATA_DAY,
 } from '../../support/realData';
 import {inMunicipalities, refsOf, searchToTheEnd} from '../../support/search';
-import {startTestStack, type TestStack} from '../../support/stack';
+import {stackForSuite} from '../../support/stack';
 
 describe('searches on real data', needsRealData, () => {
-  let stack: TestStack;
-  before(async () => {
-    stack = await startTestStack({
-      dataDir: openDataDir,
-      now: REAL_DATA_DAY,
-      preload: ['roads'],
-    });
+  const stack = stackForSuite({
+    dataDir: openDataDir,
+    now: REAL_DATA_DAY,
+    preload: ['roads'],
   });
-  after(() => stack.close());
 
   test('each expected search lists exactly its plots', async () => {
     for (const {communeCode, filters, refs} of readExpected().searches) {

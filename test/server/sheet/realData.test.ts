@@ -1,23 +1,19 @@
 import assert from 'node:assert/strict';
-import {after, before, describe, test} from 'node:test';
+import {describe, test} from 'node:test';
 import {
   needsRealData,
   openDataDir,
   readExpected,
   REAL_DATA_DAY,
 } from '../../support/realData';
-import {startTestStack, type TestStack} from '../../support/stack';
+import {stackForSuite} from '../../support/stack';
 
 describe('sheets of real plots', needsRealData, () => {
-  let stack: TestStack;
-  before(async () => {
-    stack = await startTestStack({
-      dataDir: openDataDir,
-      now: REAL_DATA_DAY,
-      preload: [],
-    });
+  const stack = stackForSuite({
+    dataDir: openDataDir,
+    now: REAL_DATA_DAY,
+    preload: [],
   });
-  after(() => stack.close());
 
   test('a plot has every zone that covers 1% of it, with its share', async () => {
     for (const {ref, shares} of readExpected().zoning) {
