@@ -8,7 +8,7 @@ import {idRangeOf, plotIdOf, type IdRange} from './ids';
 /** Further from a house-number point, a plot is more often a neighbour's. */
 export const MAX_NEAREST_M = 15;
 
-export type LinkablePlot = {
+type LinkablePlot = {
   id: number;
   building_count: number | null;
   outline: Buffer;

@@ -13,7 +13,7 @@ export type Cached<Value> = {value: Value; fetchedAt: Date};
  * The stored value, or else what `load` gives, which is then stored. A stale
  * value is returned at once and refreshed behind. A failure is never stored.
  */
-export type Shelf<Value> = (
+type Shelf<Value> = (
   key: string,
   load: Call<Value>,
   signal: AbortSignal,

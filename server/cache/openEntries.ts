@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 
-export type StoredEntry = {bytes: Buffer; storedAt: number};
+type StoredEntry = {bytes: Buffer; storedAt: number};
 
 /** A read rewrites its entry's last use at most this often. */
 const TOUCH_INTERVAL_MS = 10 * 60_000;

@@ -8,7 +8,7 @@ import {riskReportSchema} from './georisquesReport';
 import {siteCalls} from './georisquesSites';
 import {createHttpClient, type CallOptions} from './httpClient';
 
-export type MappedFlood = {frequency: FloodFrequency | null};
+type MappedFlood = {frequency: FloodFrequency | null};
 
 const CLAY_LEVELS = {0: 'none', 1: 'low', 2: 'medium', 3: 'high'} as const;
 /** The clay map leaves out the city of Paris and the overseas departments. */

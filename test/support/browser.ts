@@ -98,7 +98,7 @@ const drive = (page: Page, stack: TestStack) => {
 export type Phone = ReturnType<typeof drive>;
 
 /** The built preview in Chromium, over a real server. */
-export const startPreview = async (
+const startPreview = async (
   stackOptions?: Parameters<typeof startTestStack>[0],
 ) => {
   const stack = await startTestStack(stackOptions);
